@@ -8,11 +8,11 @@ narration: |
 
   Stephens and Catherwood found those steps covered in trees.
   They had a path cut to the top, hung their hammocks in the temple, and moved in.
-  Their one regret was that the doors faced inland, away from the view.
+  They were sorry that the doors faced inland, away from the view.
   That night a storm blew in from the sea, and they decided the builders had known best.
   It took the mosquitoes three nights to drive them out.
 
-  The wall that sheltered them is blank, apart from two small openings, and those have a story of their own.
+  The temple’s seaward wall is blank, apart from two small openings, and those have a story of their own.
   Offshore lies a reef that could rip open a canoe.
   Suppose you lit a fire inside the temple.
   The wall is so thick that a paddler would see both lights only when lined up with them, and that line might lead through a gap in the reef.

@@ -13,7 +13,7 @@ narration: |
 
   When Stephens came, he could still see the remains of steps leading down into this one.
   Imagine taking them with an empty jar, out of the glare and into the cool, then climbing back with the jar full.
-  He found the water slightly salty, so near the sea, and his party drank from a hollow rock nearby.
+  He found the water slightly salty, and his party drank from a hollow in a nearby rock instead.
 
   For the Maya, those steps led somewhere else as well.
   A cenote was a doorway to the underworld, where the dead went to meet their gods and ancestors.

@@ -3,10 +3,10 @@ narration: |
   Turn away from the sea, and find the wide, roofless building with a row of columns standing inside it.
   This was one of Tulum’s largest homes, often called the Great Palace.
   Today it is all sunlight and bare stone, which gives quite the wrong idea.
-  So let us pay a call, while the family is still at home.
+  So let us imagine a visit, while the family is still at home.
 
   First, lay wooden beams across the tops of those columns, and spread a flat roof over them.
-  Now climb the steps on the south side, and go in.
+  Now picture yourself stepping through the main door, on the south side.
   For a moment, after the glare, you can see nothing at all.
   Then the columns come out of the gloom, six of them, down the length of the main room.
   Nobody offers you a chair.
@@ -19,7 +19,7 @@ narration: |
   The roof has gone, the cloth has gone, and so have the names of all who lived here.
   Yet we know that somebody in this house once wanted a little shade, or a little privacy.
 
-  Our visit over, walk on to face El Castillo.
+  Our visit is over, so walk on until you face El Castillo.
 background: >-
   Some of Tulum’s most important inhabitants lived here, between the House of the Halach Uinic and
   the Temple of the Frescoes. The precinct of the Castillo lay a few steps away. Both of the

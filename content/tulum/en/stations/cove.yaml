@@ -16,7 +16,7 @@ narration: |
   They scrambled after them, Ferdinand said, as if their own eyes had fallen out.
   The beans were cacao, the seed that gives us chocolate.
 
-  Now bring a canoe like that in to this sand.
+  Now imagine a canoe like that sliding onto this sand.
   Unload the cacao, and the cotton, the copper bells, the jade, and the black volcanic glass from the mountains of Guatemala.
   Somebody grew rich on all that.
   Turn inland to meet a likely candidate, at the House of the Halach Uinic.

@@ -1,7 +1,7 @@
 title: Temple of the Frescoes
 narration: |
   This building is looking at you.
-  Find the two-storey temple with four stout columns, and study its corners, just above them.
+  Find the two-storey temple with four stout columns, and study its front corners, just above them.
   Give it a moment, and an eye appears, then a hooked nose, a downturned mouth and a chin.
   Each of those corners is the face of an old god, perhaps the creator, Itzamná, or the rain god, Chaac.
 
@@ -10,7 +10,7 @@ narration: |
   Soon he was shouting that he had found another building.
   The trees were so thick that Stephens, at the Castillo, could see neither doctor nor temple.
   Anxious to save his shoes, he had to be talked into going to look.
-  Down to their last two tortillas, they had to leave and come back the next day.
+  Down to their last two tortillas, they left, and returned next morning to draw it.
 
   Behind the columns stands an older, smaller shrine, and its walls carry paintings from around 1450.
   You cannot go in, so picture figures of turquoise on a ground as dark as night.

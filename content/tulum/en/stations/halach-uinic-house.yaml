@@ -13,7 +13,7 @@ narration: |
 
   The chambers inside were about as high as your knee.
   Archaeologists worked in the heat and the dark, with insects for company.
-  They found at least eight people, most of them adults, laid to rest in the middle of the town.
+  The cave held at least eight people, most of them adults, laid to rest in the middle of the town.
   With them were pieces of pottery, a little grinding bowl, and the remains of turtles, barracuda and tiger shark.
   These people had lived by the sea, and they took the sea with them.
   For decades, visitors had been strolling past, a few steps away.

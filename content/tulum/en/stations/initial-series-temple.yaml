@@ -8,9 +8,9 @@ narration: |
   The Maya were exact about dates.
   They counted every single day since the creation of the present world, more than five thousand years ago.
   The days were bundled into twenties, then into years, then into twenties of years, and so on upward.
-  A dot stood for one, and a bar for five.
-  They even had a sign for zero.
   We call this the Long Count, and when it opens an inscription, an Initial Series.
+  A dot stood for one, and a bar for five.
+  There was even a sign for zero.
 
   Work through the count on this stone, and you arrive at the year 564.
   And there is the puzzle, because that is more than six hundred years older than the buildings around you.

@@ -1,7 +1,7 @@
 title: House of the Northwest
 narration: |
   You are inside the city, and the first thing to greet you is somebody’s home.
-  Look for the low, roofless building just inside the gate.
+  Look for the low, roofless building near the gate.
   Stone walls and columns suggest a family of some importance.
   Many people, even within the wall, lived in houses of poles and thatch, raised on low platforms.
   The houses rotted away long ago, but you will see their platforms in the grass as you walk.

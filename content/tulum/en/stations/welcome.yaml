@@ -17,7 +17,7 @@ narration: |
   Our walk has sixteen stations.
   Each story starts by itself as you arrive, so your phone can stay in your pocket.
   When you hear my voice, stop, find some shade, and listen to the end before you walk on.
-  Each takes under two minutes, and then I will tell you where to go.
+  I will keep you less than two minutes, and then tell you where to go.
   Please stay behind the ropes, and leave the climbing to the iguanas.
   Now follow the path north, outside the city, to our next station, the Wall and Watchtower.
 background: >-
