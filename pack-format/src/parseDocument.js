@@ -1,0 +1,16 @@
+import * as v from 'valibot';
+
+export class PackFormatError extends Error {
+  name = 'PackFormatError';
+}
+
+/** Validates `input`, or throws a PackFormatError that names `documentName` and the field. */
+export function parseDocument(documentName, schema, input) {
+  const result = v.safeParse(schema, input, { abortEarly: true });
+  if (!result.success) {
+    const [issue] = result.issues;
+    const fieldPath = v.getDotPath(issue) ?? '(root)';
+    throw new PackFormatError(`${documentName}: field=${fieldPath}: ${issue.message}`);
+  }
+  return result.output;
+}
