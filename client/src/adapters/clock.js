@@ -1,0 +1,4 @@
+/** Creates the adapter for the wall clock. */
+export function createClockAdapter() {
+  return { getNowMs: () => Date.now() };
+}
