@@ -16,6 +16,7 @@
 
 # Maya, Nahuatl and Spanish words
 Bix a beel: beesh ah bale
+cacao: kah cow
 Castillo: kah steeyo
 cenote: seh no tay
 Chaac: chock
@@ -34,3 +35,12 @@ Tulum: too loom
 Uxmal: oosh mahl
 Yucatán: Yucatan
 Zama: sah mah
+
+# English words that the voice misreads. Unaided, it rhymes "wind" with "kind".
+honouring: honoring
+kilometre: kilometer
+metres: meters
+modelled: modeled
+stela: steela
+Wind: winned
+wind: winned

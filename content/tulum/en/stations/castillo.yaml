@@ -3,19 +3,20 @@ narration: |
   Face the sea, and let your eye climb the great staircase.
   This is El Castillo, the castle, although the building at the top is a temple.
   The two columns in its doorway look plain from here, but they are serpents.
+  In the niche above them are the remains of another diving god.
   Now look at the lower wings on either side.
   They are the two ends of an older building, whose middle lies buried under the newer one.
 
   Stephens and Catherwood found those steps covered in trees.
-  They had a path cut to the top, hung their hammocks in the temple, and moved in.
+  Their boatmen cut a path to the top, and the travellers hung their hammocks in the temple and moved in.
   They were sorry that the doors faced inland, away from the view.
   That night a storm blew in from the sea, and they decided the builders had known best.
   It took the mosquitoes three nights to drive them out.
 
   The temple’s seaward wall is blank, apart from two small openings, and those have a story of their own.
-  Offshore lies a reef that could rip open a canoe.
+  Offshore lies a coral reef that could rip open a canoe in the dark.
   Suppose you lit a fire inside the temple.
-  The wall is so thick that a paddler would see both lights only when lined up with them, and that line might lead through a gap in the reef.
+  The wall is so thick that a paddler would see both lights only when lined up with them, and that line might guide him through a gap in the reef.
   In the 1980s, researchers borrowed a dugout canoe to try it.
   Whether the Maya had a lighthouse remains unproven.
   To Stephens, the holes just let in the breeze.

@@ -11,7 +11,8 @@ narration: |
   The word is what Spanish ears made of the Maya name for such a well.
   There are thousands across the peninsula, and the Maya settled beside them as other peoples settled on riverbanks.
 
-  When Stephens came, he could still see the remains of steps leading down into this one.
+  This one lay inside the wall, which would have been a comfort in a siege.
+  When Stephens came, he could still see the remains of steps going down into it.
   Imagine taking them with an empty jar, out of the glare and into the cool, then climbing back with the jar full.
   He found the water slightly salty, and his party drank from a hollow in a nearby rock instead.
 

@@ -10,7 +10,7 @@ narration: |
   Dig down through the hard crust into the softer rock, and then dig outward, until you are standing inside a giant bottle.
   Plaster the walls, so that they will hold water.
   Climb out, and pave the ground around the neck, sloping it gently inward.
-  Fit a stone lid, and wait for rain.
+  Fit a stone lid, and wait for the rainy season.
 
   At Tulum, archaeologists know of two that seem to have caught water this way.
   With a cenote inside the wall, the town could manage with few.

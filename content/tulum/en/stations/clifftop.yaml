@@ -13,7 +13,7 @@ narration: |
   Then one morning it is back, out there above the sea.
   The whole round takes about 584 days.
 
-  That number is worked into one of the very few Maya books to survive, the Dresden Codex.
+  We know they measured it, because that number is worked into one of the very few Maya books to survive, the Dresden Codex.
   With its tables, a priest could foretell the planet’s return many years ahead.
   He had good reason to want some warning.
   The pictures beside the numbers show the morning star as a warrior hurling spears, and below him lie his victims.

@@ -11,6 +11,7 @@ narration: |
   Then the columns come out of the gloom, six of them, down the length of the main room.
   Nobody offers you a chair.
   You sit on a bench built against the wall, and if you stay the night, that will probably be your bed.
+  The talk might be of the weather, or of a canoe that is overdue from Honduras.
   You may catch the smell of incense, because the family has its own shrine in the house.
 
   Then something stirs at a small window, and the light shifts.

@@ -15,6 +15,7 @@ narration: |
   Then some small brown beans were spilled, and the traders forgot their fear.
   They scrambled after them, Ferdinand said, as if their own eyes had fallen out.
   The beans were cacao, the seed that gives us chocolate.
+  Everyone here knew their value.
 
   Now imagine a canoe like that sliding onto this sand.
   Unload the cacao, and the cotton, the copper bells, the jade, and the black volcanic glass from the mountains of Guatemala.

@@ -7,17 +7,18 @@ narration: |
 
   Just above the door is a niche with a figure in it.
   It is hard to make out from here, so let me describe it.
+  There is also a picture on your phone, for afterward.
   At the top, where you would expect a head, are two legs, spread apart.
   The face is at the bottom, under a headdress, and the hands are holding something.
-  He is diving out of the sky, head first.
+  He is diving out of the sky, head first, and he has been about to arrive for centuries.
 
   He appears on at least six buildings at Tulum, so people here surely knew his name.
   We have lost it.
-  Some scholars see a god of bees, coming in to land.
+  Some scholars see a god of bees, coming in to land on a flower.
   Others see the planet Venus, or the setting sun, or falling rain.
-  Another reading makes him the young god of maize, with leaves sprouting from his head.
+  Another theory makes him the young god of maize, with leaves sprouting from his head.
   More than one could be true, for a Maya name for Venus was the wasp star.
-  Honey, light, rain and maize: whichever you choose, he seems to be bringing down something that people could use.
+  Honey, light, rain and maize: whichever you choose, he seems to be bringing down something that people needed.
   Keep an eye on the doorways, because you will see him again.
 
   A few steps farther along the path is the House of the Columns.

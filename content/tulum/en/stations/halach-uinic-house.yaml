@@ -3,11 +3,12 @@ narration: |
   With your back to the sea, look for the broad platform with broken columns and a roof of thatch.
   The thatch is modern, and it keeps the sun and rain off a plaster god.
   Halach Uinic means true man, and it was the title of a Maya ruler.
-  He judged disputes, presided over ceremonies, and passed the job down through his family.
+  He judged disputes, organized defence, presided over ceremonies, and passed the job down through his family.
   Whether one ever lived here is a guess.
   The house is certainly grand enough.
 
-  In 2023, a team was clearing a new path between this house and the palace next door, when they came to a boulder.
+  You might think that ground so heavily visited could keep no secrets.
+  But in 2023, a team was clearing a new path between this house and the palace next door, when they came to a boulder.
   Behind it was the mouth of a cave.
   Above the opening, someone had fixed a sea shell to the rock with plaster, and it was still there.
 

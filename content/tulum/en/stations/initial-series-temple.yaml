@@ -17,7 +17,7 @@ narration: |
   Was there an earlier town here, which has all but vanished?
   Or did somebody haul the stone from another city, perhaps Cobá, far off through the forest?
   If so, it was already an antique when it arrived, and someone thought it worth a great deal of sweat.
-  It has since travelled farther still, for the British Museum bought it in 1924.
+  It has since travelled farther still, for the British Museum in London bought it in 1924.
 
   For more Maya arithmetic, follow the path up to the Clifftop.
 background: >-

@@ -17,6 +17,7 @@ narration: |
   And against the back wall stood an altar, with a rough, three-cornered stone on top.
   The town had been empty for some two hundred and fifty years, and forest covered its streets.
   But that stone looked as though it had been used not very long before.
+  Stephens made a note of it, and went on to other things.
   It seems that somebody still knew the way here.
 
   Keep that thought as you follow the wall inland, to our last station, the South Gate.

@@ -18,7 +18,7 @@ narration: |
   The wall seems to have had two jobs as well.
   It kept enemies out, and it marked off sacred ground, where rulers and priests lived apart from everyone else.
 
-  There were only five ways in, all of them narrow, and you are about to use one.
+  There were only five ways in, all of them narrow, and you are about to walk through one.
   Follow the path around the corner and through the gate, to the House of the Northwest.
 background: >-
   Stephens and Catherwood began their survey at the southeast cliff and worked round to the sea

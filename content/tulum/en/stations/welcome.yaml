@@ -14,7 +14,7 @@ narration: |
   They were Maya, and they built most of what you will see between 1200 and 1450.
   By then, many Maya cities of the southern forests had lain empty for centuries, while this coast was busy with trade.
 
-  Our walk has sixteen stations.
+  Our walk has sixteen stations, in just over a kilometre.
   Each story starts by itself as you arrive, so your phone can stay in your pocket.
   When you hear my voice, stop, find some shade, and listen to the end before you walk on.
   I will keep you less than two minutes, and then tell you where to go.
