@@ -62,7 +62,10 @@ export function createAudioSession(player) {
   async function startSession(metadata) {
     if (!isStarted) {
       await setInterruptionMode(EXCLUSIVE_MODE);
-      await activateWithFallback(() => setIsAudioActiveAsync(true));
+      // A refusal, as during a phone call, is not final: every play() activates the session again.
+      await activateWithFallback(() => setIsAudioActiveAsync(true)).catch((error) => {
+        console.warn('Audio session activation failed', error);
+      });
       isStarted = true;
     }
     showOnLockScreen(metadata);

@@ -64,12 +64,13 @@ export function createNarrationPlayer(player, session) {
     // iOS resumes at rate 1 after an interruption.
     if (isPlaying && Math.abs(rate - requestedRate) > RATE_TOLERANCE) applyRate();
 
+    const error = player.isLoaded ? null : (event.error ?? null);
     const status = {
-      isPlaying: isPlaying && !isFinished,
+      isPlaying: isPlaying && !isFinished && !error,
       positionSec,
       durationSec,
       didJustFinish,
-      error: event.error && !player.isLoaded ? event.error : null,
+      error,
     };
     listeners.forEach((listener) => listener(status));
   }
