@@ -18,6 +18,7 @@
 Bix a beel: beesh ah bale
 cacao: kah cow
 Castillo: kah steeyo
+Cenote: seh no tay
 cenote: seh no tay
 Chaac: chock
 Chultun: chool toon
