@@ -14,3 +14,9 @@ export function parseDocument(documentName, schema, input) {
   }
   return result.output;
 }
+
+/** Decodes JSON `text`, or throws a PackFormatError that names `documentName`. */
+export function parseJson(documentName, text) {
+  // Trimming removes a byte order mark, which JSON.parse refuses.
+  return parseDocument(documentName, v.pipe(v.string(), v.trim(), v.parseJson()), text);
+}
