@@ -20,7 +20,7 @@ previewImages:
 landmarks:
   - { id: entrance, lat: 20.21517, lng: -87.43048 }
   - { id: watchtower, lat: 20.21674, lng: -87.42952 }
-  - { id: northwest-house, lat: 20.21623, lng: -87.42899 }
+  - { id: northwest-house, lat: 20.21626, lng: -87.42906 }
   - { id: cenote-house, lat: 20.21612, lng: -87.42835 }
   - { id: shrines, lat: 20.21564, lng: -87.42827 }
   - { id: wind-temple, lat: 20.21549, lng: -87.42823 }
