@@ -28,7 +28,9 @@ function createSpeechFilters(inputGainDb, outputGainDb) {
 }
 
 function createInputArguments(inputPath, filters) {
-  return ['-hide_banner', '-nostats', '-i', inputPath, '-vn', '-af', filters.join(',')];
+  // ffmpeg reads a relative path that contains a colon as a URL.
+  const absolutePath = path.resolve(inputPath);
+  return ['-hide_banner', '-nostats', '-i', absolutePath, '-vn', '-af', filters.join(',')];
 }
 
 function measureLoudnessLufs(inputPath, filters, { runProcess }) {
