@@ -9,7 +9,8 @@ function replaceBody(response, body) {
 }
 
 function createTextResponse(status, contentType, text) {
-  return replaceBody({ status, headers: { 'content-type': contentType } }, Buffer.from(text));
+  const headers = { 'content-type': contentType };
+  return replaceBody({ status, headers, ending: 'complete' }, Buffer.from(text));
 }
 
 function flipMiddleByte(body) {

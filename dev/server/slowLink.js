@@ -1,5 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 import * as v from 'valibot';
 
 const PACKET_DURATION_MS = 20;
@@ -10,6 +8,8 @@ const LinkSchema = v.strictObject({
   bitsPerSecond: v.nullish(v.pipe(v.number(), v.minValue(1)), Infinity),
   latencyMs: v.nullish(v.pipe(v.number(), v.minValue(0)), 0),
 });
+
+const delay = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
 /** Returns a simulated link whose bandwidth all responses share. It starts unlimited. */
 export function createSlowLink() {
