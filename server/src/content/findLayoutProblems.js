@@ -1,4 +1,5 @@
-import { computeDistanceM } from '@sacbe/pack-format';
+import { BoundsSchema, computeDistanceM } from '@sacbe/pack-format';
+import * as v from 'valibot';
 
 import { findDuplicates } from './findDuplicates.js';
 
@@ -13,7 +14,7 @@ function findMissingTourFields({ file, value: config }) {
 }
 
 function findPointsOutsideBounds({ config, stations }) {
-  if (!config.value?.bounds) {
+  if (!v.is(BoundsSchema, config.value?.bounds)) {
     return [];
   }
   const { bounds, centre, landmarks, route } = config.value;

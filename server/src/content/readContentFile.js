@@ -11,6 +11,11 @@ function getFieldName(issue) {
     .join('.');
 }
 
+/** Decodes UTF-8 to the same text whatever its byte-order mark, line endings or Unicode form. */
+function decodeText(bytes) {
+  return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n').normalize('NFC');
+}
+
 /** Returns the bytes of `file`, or appends to `problems` and returns null when it is missing. */
 export function readContentBytes(file, problems) {
   if (!existsSync(file)) {
@@ -37,9 +42,10 @@ export function readContentFile(file, schema, problems) {
 
   let input;
   try {
-    input = parse(new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n'));
+    input = parse(decodeText(bytes));
   } catch (error) {
-    problems.push({ file, message: `invalid syntax: ${error.message.trimEnd()}` });
+    // The first line gives the cause and the position; the rest quotes the source.
+    problems.push({ file, message: `invalid syntax: ${error.message.split(':\n')[0]}` });
     return { file, value: null };
   }
 

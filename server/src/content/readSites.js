@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { IdSchema, LANGUAGE_CODES } from '@sacbe/pack-format';
@@ -18,7 +19,11 @@ function readLayout(siteDirectory, problems) {
     readContentFile(path.join(siteDirectory, name), schema, problems);
   const config = readSiteFile('site.yaml', SiteConfigSchema);
   // The tour of a coming-soon site is a draft, so it is neither checked nor published.
-  if (config.value?.status !== 'available') {
+  // An invalid site.yaml gives no status, and must not hide the problems of the other files.
+  const hasTour = config.value
+    ? config.value.status === 'available'
+    : existsSync(path.join(siteDirectory, 'stations.yaml'));
+  if (!hasTour) {
     return { config, stations: { value: null }, sources: { value: null } };
   }
   return {

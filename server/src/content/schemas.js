@@ -32,12 +32,13 @@ function createFieldsSchema(entries) {
 const createOptionalListSchema = (itemSchema) => v.nullish(v.array(itemSchema), []);
 
 const TextSchema = v.pipe(
-  v.string(
-    (issue) =>
-      `expected text, received ${issue.received}; quote text that is a number or contains ": "`,
+  v.string((issue) =>
+    issue.input === null
+      ? 'missing text'
+      : `expected text, received ${issue.received}; quote text that is a number or contains ": "`,
   ),
   v.trim(),
-  v.nonEmpty('expected text, received an empty string'),
+  v.nonEmpty('missing text'),
 );
 const TextMapSchema = v.nullish(v.record(v.string(), TextSchema), {});
 const PositiveIntegerSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
@@ -57,7 +58,7 @@ export const SiteConfigSchema = createFieldsSchema({
   order: PositiveIntegerSchema,
   status: v.picklist(SITE_STATUSES),
   centre: PointSchema,
-  bounds: v.optional(BoundsSchema),
+  bounds: v.optional(v.pipe(createFieldsSchema(BoundsSchema.entries), BoundsSchema)),
   coverImage: ImageNameSchema,
   planImage: v.optional(v.pipe(ImageNameSchema, v.endsWith('.png', 'expected a .png file'))),
   previewImages: createOptionalListSchema(ImageNameSchema),
