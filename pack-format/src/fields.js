@@ -47,6 +47,11 @@ export const BoundsSchema = v.pipe(
   v.check(({ n, s, e, w }) => n > s && e > w, 'expected n > s and e > w'),
 );
 
+export const HttpUrlSchema = v.pipe(
+  v.string(),
+  v.regex(/^https?:\/\//, (issue) => `expected an HTTP(S) URL, received ${issue.received}`),
+);
+
 function resolveUrl(reference, baseUrl) {
   try {
     return new URL(reference, baseUrl).href;
@@ -61,7 +66,7 @@ export function createUrlSchema(baseUrl) {
     v.string(),
     v.nonEmpty(),
     v.transform((reference) => resolveUrl(reference, baseUrl)),
-    v.regex(/^https?:\/\//, (issue) => `expected an HTTP(S) URL, received ${issue.received}`),
+    HttpUrlSchema,
   );
 }
 

@@ -4,6 +4,14 @@ import { MAX_FILE_COUNT, MAX_JSON_BYTES, MAX_PACK_BYTES, TOUR_FILE_PATH } from '
 import { CountSchema, createUrlSchema, PackPathSchema, requireUniqueKey } from './fields.js';
 import { parseDocument } from './parseDocument.js';
 
+/** Returns a path that is one file's name and another file's parent directory, or undefined. */
+function findConflictingPath(files) {
+  const paths = new Set(files.map((file) => file.path.toLowerCase()));
+  const listParentPaths = (path) =>
+    [...path.matchAll(/\//g)].map(({ index }) => path.slice(0, index));
+  return [...paths].flatMap(listParentPaths).find((parentPath) => paths.has(parentPath));
+}
+
 function createManifestSchema(manifestUrl) {
   const FileSchema = v.object({
     path: PackPathSchema,
@@ -19,6 +27,10 @@ function createManifestSchema(manifestUrl) {
       v.maxLength(MAX_FILE_COUNT, `expected at most ${MAX_FILE_COUNT} files`),
       v.array(FileSchema),
       requireUniqueKey('path', (file) => file.path.toLowerCase()),
+      v.check(
+        (files) => !findConflictingPath(files),
+        (issue) => `path=${findConflictingPath(issue.input)} is both a file and a directory`,
+      ),
       v.check(
         (files) => files.reduce((total, file) => total + file.sizeBytes, 0) <= MAX_PACK_BYTES,
         `expected a total sizeBytes of at most ${MAX_PACK_BYTES}`,

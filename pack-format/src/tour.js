@@ -5,6 +5,7 @@ import {
   BoundsSchema,
   CoordinateSchema,
   CountSchema,
+  HttpUrlSchema,
   IdSchema,
   PackPathSchema,
   requireUniqueKey,
@@ -65,7 +66,7 @@ const TourSchema = v.object({
     v.object({ id: IdSchema, name: v.string(), ...CoordinateSchema.entries }),
   ),
   sources: createOptionalListSchema(
-    v.object({ id: IdSchema, title: v.string(), url: v.optional(v.string()) }),
+    v.object({ id: IdSchema, title: v.string(), url: v.optional(HttpUrlSchema) }),
   ),
   credits: createOptionalListSchema(v.string()),
   stations: v.pipe(

@@ -41,5 +41,9 @@ export function createFakeNetwork(host) {
       if (!isOnline) pendingRejections.forEach((reject) => reject(new Error('Connection lost')));
       listeners.forEach((listener) => listener(isOnline));
     },
+    /** Changes the connectivity without an event, as while the app is suspended. */
+    setOnlineSilently(nextIsOnline) {
+      isOnline = nextIsOnline;
+    },
   };
 }

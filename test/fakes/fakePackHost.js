@@ -60,11 +60,11 @@ function createHost(readContent) {
 }
 
 /**
- * Creates an in-memory host with seven sites, of which Tulum has a 12 MB pack in each of
+ * Creates an in-memory host, by default with seven sites. Tulum has a 12 MB pack in each of
  * `languageCodes`. A file's URL ends like `-audio-castillo.m4a` or `-manifest.json`.
  */
-export function createFakePackHost({ languageCodes = LANGUAGE_CODES, stationCount } = {}) {
-  const { publishPack, getPack, readContent } = createFakePublisher();
+export function createFakePackHost({ siteIds, languageCodes = LANGUAGE_CODES, stationCount } = {}) {
+  const { publishPack, getPack, readContent } = createFakePublisher(siteIds);
   languageCodes.forEach((lang) => publishPack('tulum', lang, { stationCount }));
   return { ...createHost(readContent), publishPack, getPack };
 }

@@ -13,8 +13,8 @@ export const CATALOGUE_PATH = 'catalogue.json';
 const createJsonContent = (document) => createContent(JSON.stringify(document));
 
 /** Creates the in-memory equivalent of the pack builder's output directory. */
-export function createFakePublisher() {
-  const packsBySiteId = Object.fromEntries(Object.keys(SITE_NAMES).map((siteId) => [siteId, {}]));
+export function createFakePublisher(siteIds = Object.keys(SITE_NAMES)) {
+  const packsBySiteId = Object.fromEntries(siteIds.map((siteId) => [siteId, {}]));
   const contentsByPackPath = new Map();
 
   /**

@@ -1,0 +1,150 @@
+import { computeContentMd5, createContent } from '../../../test/fakes/fakeFileContent';
+import { createFakePackHost } from '../../../test/fakes/fakePackHost';
+import { createHarness, flushPromises, SITE_ID } from './downloadHarness';
+
+const LANGUAGES = ['en', 'de'];
+
+/** Drives the pack services through arbitrary steps, and reports each broken invariant. */
+export async function createDownloadSimulation() {
+  const harness = createHarness(createFakePackHost({ siteIds: [SITE_ID], languageCodes: [] }));
+  const { fileSystem, host, network, storage } = harness;
+  const violations = [];
+  const publishedManifests = { en: [], de: [] };
+  // URLs whose file the current transfer has fetched and verified.
+  const verifiedUrls = { en: new Set(), de: new Set() };
+  // Languages that finished installing and have not been deleted since.
+  const retainedLanguages = new Set();
+  let lang = 'en';
+  let haveWritesFailed = false;
+
+  function publishPack(packLang, version) {
+    const audio = createContent(`${packLang} revision ${publishedManifests[packLang].length}`, 100);
+    const editContents = (contents) => contents.set('audio/welcome.m4a', audio);
+    const { manifest } = host.publishPack(SITE_ID, packLang, {
+      version,
+      stationCount: 2,
+      editContents,
+    });
+    publishedManifests[packLang].push(manifest);
+  }
+
+  function watchForRepeatedFetches() {
+    const { downloadFile, moveFile } = fileSystem;
+    const downloadsByPath = new Map();
+    const getVerifiedUrls = (url) => verifiedUrls[url.split('/').at(-2)];
+    fileSystem.downloadFile = (request) => {
+      const { url, path } = request;
+      if (getVerifiedUrls(url).has(url)) violations.push(`verified file fetched again: url=${url}`);
+      downloadsByPath.set(path, { url, process: harness.process, verified: getVerifiedUrls(url) });
+      return downloadFile(request);
+    };
+    fileSystem.moveFile = (sourcePath, destinationPath) => {
+      const download = downloadsByPath.get(sourcePath);
+      if (download?.process === harness.process) download.verified.add(download.url);
+      return moveFile(sourcePath, destinationPath);
+    };
+  }
+
+  function forgetTransfer(packLang) {
+    verifiedUrls[packLang] = new Set();
+  }
+
+  function matchesManifest({ directory }, manifest) {
+    return manifest.files.every(({ path, md5 }) => {
+      const content = fileSystem.readUri(fileSystem.getFileUri(`${directory}/files/${path}`));
+      return content !== null && computeContentMd5(content) === md5;
+    });
+  }
+
+  function checkPack(packLang) {
+    const pack = harness.getInstalledPack(packLang);
+    const isWhole =
+      pack &&
+      publishedManifests[packLang].some((manifest) => matchesManifest(pack, manifest)) &&
+      harness.isPlayable(harness.getTour(packLang));
+    if (pack && !isWhole) violations.push(`installed pack is not whole: lang=${packLang}`);
+    if (!pack && retainedLanguages.has(packLang)) violations.push(`pack lost: lang=${packLang}`);
+    if (harness.getTransfer(packLang)) return;
+    forgetTransfer(packLang);
+    if (pack) retainedLanguages.add(packLang);
+  }
+
+  function checkOrphanFiles() {
+    const owners = LANGUAGES.flatMap((code) => [
+      harness.getInstalledPack(code),
+      harness.getTransfer(code),
+    ]);
+    for (const path of fileSystem.listFilePaths()) {
+      const hasOwner = owners.some((owner) => path.startsWith(`${owner?.directory}/`));
+      if (!hasOwner) violations.push(`orphan file: path=${path}`);
+    }
+  }
+
+  async function relaunchApp() {
+    harness.process.killAfterCalls(0);
+    await flushPromises();
+    // A transfer whose record was never stored starts again.
+    if (haveWritesFailed) LANGUAGES.forEach(forgetTransfer);
+    haveWritesFailed = false;
+    storage.restoreWrites();
+    await harness.launch();
+    checkOrphanFiles();
+  }
+
+  const actions = {
+    startDownload: () => harness.downloadPack(lang),
+    pauseDownload: () => harness.downloads.pauseDownload(SITE_ID, lang),
+    cancelDownload() {
+      forgetTransfer(lang);
+      harness.downloads.cancelDownload(SITE_ID, lang);
+    },
+    deletePack() {
+      forgetTransfer(lang);
+      retainedLanguages.delete(lang);
+      harness.downloads.deletePack(SITE_ID, lang);
+    },
+    async startUpdate() {
+      const { catalogue, downloads } = harness;
+      publishPack(lang);
+      await catalogue.refreshCatalogue();
+      downloads.startDownload(SITE_ID, lang);
+    },
+    publishVersion: () => publishPack(lang),
+    republishVersion: () => publishPack(lang, host.getPack(SITE_ID, lang).version),
+    changeLanguage() {
+      lang = LANGUAGES.find((code) => code !== lang);
+    },
+    loseNetwork: () => network.setOnline(false),
+    restoreNetwork() {
+      host.clearFaults();
+      network.setOnline(true);
+    },
+    addFault: ({ urlPattern, fault }) => host.addFault(urlPattern, fault),
+    failStorageWrites() {
+      haveWritesFailed = true;
+      storage.failWrites();
+    },
+    loseStoredRecords() {
+      harness.process.killAfterCalls(0);
+      storage.values.delete('sacbe.downloads');
+    },
+  };
+
+  /**
+   * Starts `step.action`, and lets the app run for `step.microtaskCount` microtasks, or until it is
+   * idle when that is null. The process dies after `step.callCountToDeath` adapter calls.
+   */
+  async function runStep(step) {
+    if (step.callCountToDeath !== null) harness.process.killAfterCalls(step.callCountToDeath);
+    actions[step.action](step);
+    if (step.microtaskCount === null) await flushPromises();
+    for (let count = 0; count < step.microtaskCount; count += 1) await Promise.resolve();
+    if (!harness.process.isAlive()) await relaunchApp();
+    LANGUAGES.forEach(checkPack);
+  }
+
+  LANGUAGES.forEach((code) => publishPack(code));
+  watchForRepeatedFetches();
+  await harness.launch();
+  return { runStep, violations };
+}
