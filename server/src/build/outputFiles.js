@@ -11,7 +11,7 @@ const URL_HASH_LENGTH = 12;
  * Adds `outputPath` to `asset` (`{ md5, sizeBytes, sourceHash }` with `bytes` or `sourcePath`):
  * `sites/<siteId>/<relativePath>`, with the content hash before the extension.
  */
-export function createOutputFile(siteId, relativePath, asset) {
+function createOutputFile(siteId, relativePath, asset) {
   const { dir, name, ext } = path.parse(relativePath);
   const hashedName = `${name}.${asset.md5.slice(0, URL_HASH_LENGTH)}${ext}`;
   return { ...asset, outputPath: path.join(SITES_DIRECTORY_NAME, siteId, dir, hashedName) };

@@ -1,5 +1,5 @@
 /** Reports content that an editor has to correct. `problems` is `[{ file, field, message }]`. */
-export class ContentError extends Error {
+class ContentError extends Error {
   name = 'ContentError';
 
   constructor(problems) {
