@@ -48,15 +48,10 @@ export class MockAudioPlayer {
   // playWhenReady is left as it is, so a replaced track resumes by itself.
   replace(source) {
     if (!source) throw new Error('replace: source must not be null');
-    const loadToken = Symbol('load');
-    Object.assign(this, { source, loadToken, currentTime: 0, duration: 0 });
-    this.playbackState = 'buffering';
+    Object.assign(this, { source, currentTime: 0, duration: 0 });
+    this.startBuffering();
     if (IS_IOS) this.pitchCorrectionQuality = null;
     else this.emitStatus();
-
-    this.system.loadQueue.enqueue(() => {
-      if (this.loadToken === loadToken) this.completeLoad();
-    });
   }
 
   play() {
@@ -74,7 +69,8 @@ export class MockAudioPlayer {
     if (IS_IOS && !this.isLoaded) await new Promise(() => {});
     const isExact = !IS_IOS || (toleranceBeforeMs === 0 && toleranceAfterMs === 0);
     this.currentTime = isExact ? positionSec : positionSec - (positionSec % INEXACT_SEEK_STEP_SEC);
-    if (this.playbackState === 'ended') this.playbackState = 'ready';
+    if (IS_IOS) this.playbackState = 'ready';
+    else this.startBuffering();
     this.emitStatus();
   }
 
@@ -110,6 +106,14 @@ export class MockAudioPlayer {
 
   releaseSession() {
     if (IS_IOS && !this.keepAudioSessionActive) this.system.state.isSessionActive = false;
+  }
+
+  startBuffering() {
+    const loadToken = Symbol('load');
+    Object.assign(this, { loadToken, playbackState: 'buffering' });
+    this.system.loadQueue.enqueue(() => {
+      if (this.loadToken === loadToken) this.completeLoad();
+    });
   }
 
   completeLoad() {

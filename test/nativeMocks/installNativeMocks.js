@@ -1,3 +1,4 @@
+import { createFakePackHost } from '../fakes/fakePackHost';
 import { installAppStateMock } from './appStateMock';
 import { createAudioMock } from './audioMock';
 import { createFileSystemMock } from './fileSystemMock';
@@ -9,27 +10,23 @@ import { createSystemMock } from './systemMock';
  * Installs a fresh mock of every native module that the adapters use, for the platform of the Jest
  * preset, and returns the device's controls. No mock uses a timer.
  *
- * `handleRequest(url, init)` returns the Response for both fetch and file downloads, so the real
- * download service can install a pack.
+ * Both fetch and file downloads reach `host`, a fake pack host.
  *
  * @example
- * const device = installNativeMocks({ catalogueUrl, handleRequest });
+ * const device = installNativeMocks();
  * const services = createServices(device.createAdapters());
  */
-export function installNativeMocks({
-  catalogueUrl = 'https://example.com/catalogue.json',
-  handleRequest = () => new Response('', { status: 404 }),
-} = {}) {
-  const network = createNetworkMock({ handleRequest });
+export function installNativeMocks({ host = createFakePackHost({ languageCodes: ['en'] }) } = {}) {
+  const network = createNetworkMock(host);
   const fileSystem = createFileSystemMock(network.controls);
   const audio = createAudioMock(fileSystem.controls);
   const location = createLocationMock();
-  const system = createSystemMock({ catalogueUrl });
+  const system = createSystemMock({ catalogueUrl: host.catalogueUrl });
 
   const mocks = [network, fileSystem, audio, location, system];
   const modules = Object.assign({}, ...mocks.map((mock) => mock.modules));
   Object.entries(modules).forEach(([name, mockModule]) => jest.doMock(name, () => mockModule));
-  globalThis.fetch = network.controls.fetchResponse;
+  globalThis.fetch = network.controls.fetch;
 
   /** Loads the real device adapters over this device's mocks, as a launch of the app does. */
   function createAdapters() {
@@ -42,6 +39,7 @@ export function installNativeMocks({
 
   return {
     createAdapters,
+    host,
     modules,
     appState: installAppStateMock(),
     audio: audio.controls,

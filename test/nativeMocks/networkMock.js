@@ -1,10 +1,11 @@
 import { Platform } from 'react-native';
 
+import { createFakeNetwork } from '../fakes/fakeNetwork';
 import { flushPromises } from './flushPromises';
 
-/** Mocks expo-network, and a server that answers with `handleRequest(url, init)` while online. */
-export function createNetworkMock({ handleRequest }) {
-  const listeners = new Set();
+/** Mocks expo-network, and the connection to `host`, a fake pack host. */
+export function createNetworkMock(host) {
+  const network = createFakeNetwork(host);
   let connection = 'online';
 
   function getNetworkState() {
@@ -16,23 +17,20 @@ export function createNetworkMock({ handleRequest }) {
 
   const expoNetwork = {
     getNetworkStateAsync: async () => getNetworkState(),
-    addNetworkStateListener(listener) {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    },
+    addNetworkStateListener: (listener) => ({
+      remove: network.subscribe(() => listener(getNetworkState())),
+    }),
   };
 
   const controls = {
+    fetch: network.fetch,
+    sendRequest: network.sendRequest,
+
     /** `nextConnection` is 'online', 'offline' or 'lan_only'. */
     async setConnection(nextConnection) {
       connection = nextConnection;
-      listeners.forEach((listener) => listener(getNetworkState()));
+      network.setOnline(connection !== 'offline');
       await flushPromises();
-    },
-
-    async fetchResponse(url, init) {
-      if (connection === 'offline') throw new Error(`fetch failed: url=${url} is unreachable`);
-      return handleRequest(url, init);
     },
   };
 

@@ -127,6 +127,19 @@ describe('subscribe', () => {
     },
   );
 
+  it('reports no pause while a started track buffers', async () => {
+    const { audio, device, statuses } = await setUpAudio();
+    await audio.loadTrack(CASTLE_TRACK);
+    device.audio.loadQueue.suspend();
+    device.audio.eventQueue.suspend();
+
+    await audio.seekTo(42);
+    await audio.play();
+    await device.audio.eventQueue.resume();
+
+    expect(statuses.at(-1).isPlaying).toBe(true);
+  });
+
   it('reports the end once when the player repeats it', async () => {
     const { device, statuses, narrationPlayer } = await setUpPlayingAudio();
     await device.audio.advancePlayback(100);

@@ -1,3 +1,4 @@
+import { createContent } from '../../../test/fakes/fakeFileContent';
 import { flushPromises } from '../../../test/nativeMocks/flushPromises';
 import { installNativeMocks } from '../../../test/nativeMocks/installNativeMocks';
 
@@ -9,8 +10,10 @@ let fileSystem;
 let handleRequest;
 
 beforeEach(async () => {
-  handleRequest = jest.fn(() => new Response('downloaded'));
-  device = installNativeMocks({ handleRequest });
+  handleRequest = jest
+    .fn()
+    .mockResolvedValue({ status: 200, content: createContent('downloaded') });
+  device = installNativeMocks({ host: { catalogueUrl: 'https://example.com/', handleRequest } });
   ({ fileSystem } = device.createAdapters());
   await fileSystem.writeText(SOURCE_PATH, 'abc');
 });
@@ -141,7 +144,7 @@ describe('downloadFile', () => {
   });
 
   it.each([404, 503])('rejects with httpStatus=%d', async (status) => {
-    handleRequest.mockReturnValue(new Response('', { status }));
+    handleRequest.mockResolvedValue({ status });
 
     await expect(downloadFile()).rejects.toHaveProperty('httpStatus', status);
   });

@@ -31,6 +31,8 @@ export function createNarrationPlayer(player, session) {
   let currentTrack = null;
   let requestedRate = 1;
   let isPlayRequested = false;
+  // True from player.play() until buffering ends. Android reports that interval as paused.
+  let isStarting = false;
 
   function applyRate() {
     player.setPlaybackRate(requestedRate, PITCH_CORRECTION_QUALITY);
@@ -53,7 +55,8 @@ export function createNarrationPlayer(player, session) {
   }
 
   function handlePlaybackEvent(track, event) {
-    const { isPlaying, positionSec, durationSec, rate } = readPlayerState(player);
+    const { isPlaying, isBuffering, positionSec, durationSec, rate } = readPlayerState(player);
+    if (!isBuffering) isStarting = false;
     // At position 0, the event reports the end of the previous track.
     const isFinished = event.didJustFinish && positionSec > 0;
     const didJustFinish = isFinished && !track.isFinished;
@@ -66,7 +69,7 @@ export function createNarrationPlayer(player, session) {
 
     const error = player.isLoaded ? null : (event.error ?? null);
     const status = {
-      isPlaying: isPlaying && !isFinished && !error,
+      isPlaying: (isPlaying || isStarting) && !isFinished && !error,
       positionSec,
       durationSec,
       didJustFinish,
@@ -85,6 +88,7 @@ export function createNarrationPlayer(player, session) {
 
   function pause() {
     isPlayRequested = false;
+    isStarting = false;
     player.pause();
   }
 
@@ -137,6 +141,7 @@ export function createNarrationPlayer(player, session) {
       // In the mixable mode, an iOS interruption halves the volume and may not restore it.
       player.volume = 1;
       player.play();
+      isStarting = true;
     });
   }
 
