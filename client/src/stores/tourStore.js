@@ -10,6 +10,8 @@ export function createTourStore() {
     locationAccess: 'pending',
     latestFix: null,
     latestAccurateFix: null,
+    // The latest station that triggered, whether it started or was queued.
+    arrivalStation: null,
     queuedStation: null,
     hasFinishedFinalStation: false,
   }));

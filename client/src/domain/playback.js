@@ -1,0 +1,15 @@
+export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5];
+
+/** Returns true when the player holds `station` from the same pack. A sample does not count. */
+export function isStationInPlayer(playbackState, station) {
+  return (
+    playbackState.mode !== 'sample' &&
+    playbackState.station?.id === station.id &&
+    playbackState.station.audioUri === station.audioUri
+  );
+}
+
+/** Returns true while a narration is playing or about to. */
+export function isPlaybackActive({ status }) {
+  return status === 'loading' || status === 'playing';
+}

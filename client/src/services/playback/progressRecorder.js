@@ -1,0 +1,56 @@
+import { getSavedPositionSec, getVisit, isPastVisitedThreshold } from '../../domain/visits';
+
+const SAVE_INTERVAL_SEC = 5;
+
+const isRecordable = ({ station, mode }) => station !== null && mode !== 'sample';
+
+/**
+ * Creates the observer that turns playback into saved positions and visited flags.
+ * Playback events drive it, because Android suspends JavaScript timers while the screen is locked.
+ */
+export function createProgressRecorder({ adapters: { appState }, stores, visitRecorder }) {
+  function getUnsavedDurationSec({ tour, station, positionSec }) {
+    return Math.abs(positionSec - getSavedPositionSec(stores.visits.getState(), tour, station));
+  }
+
+  function saveChangedPosition(playbackState) {
+    if (isRecordable(playbackState) && getUnsavedDurationSec(playbackState) > 0) {
+      visitRecorder.savePlayback(playbackState);
+    }
+  }
+
+  function markVisitedOnce({ tour, station }) {
+    if (!getVisit(stores.visits.getState(), tour.siteId, station.id).visited) {
+      visitRecorder.markVisited(tour.siteId, station.id);
+    }
+  }
+
+  function recordProgress(playbackState) {
+    const { status, station, positionSec } = playbackState;
+    if (status === 'playing') {
+      if (isPastVisitedThreshold(station, positionSec)) markVisitedOnce(playbackState);
+      if (getUnsavedDurationSec(playbackState) >= SAVE_INTERVAL_SEC) {
+        visitRecorder.savePlayback(playbackState);
+      }
+    } else if (status === 'ended') {
+      markVisitedOnce(playbackState);
+      visitRecorder.savePlayback(playbackState);
+    } else if (status === 'paused') {
+      saveChangedPosition(playbackState);
+    }
+  }
+
+  const saveCurrentPosition = () => saveChangedPosition(stores.playback.getState());
+
+  stores.playback.subscribe((state, previousState) => {
+    const hasTrackChanged = state.station !== previousState.station || !isRecordable(state);
+    if (hasTrackChanged) saveChangedPosition(previousState);
+    if (isRecordable(state)) recordProgress(state);
+  });
+
+  appState.subscribe((isForeground) => {
+    if (!isForeground) saveCurrentPosition();
+  });
+
+  return { saveCurrentPosition };
+}
