@@ -1,0 +1,74 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { BackButton } from './BackButton';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+
+const HERO_HEIGHT_FRACTION = 0.38;
+
+/**
+ * A scrolling screen headed by a picture, with a fixed `footer`. The body's rounded corners
+ * overlap the bottom of `hero` by `radii.card`. A title bar replaces the picture once it is
+ * scrolled away.
+ */
+export function HeroScreen({ title, hero, footer, children }) {
+  const insets = useSafeAreaInsets();
+  const heroHeight = Math.round(useSafeAreaFrame().height * HERO_HEIGHT_FRACTION);
+  const [isHeroVisible, setIsHeroVisible] = useState(true);
+
+  function handleScroll({ nativeEvent }) {
+    const headerHeight = insets.top + sizes.touchTarget + 2 * spacing.md;
+    setIsHeroVisible(nativeEvent.contentOffset.y < heroHeight - radii.card - headerHeight);
+  }
+
+  return (
+    <Screen statusBarStyle={isHeroVisible ? 'light' : 'dark'}>
+      {isHeroVisible ? (
+        <BackButton
+          variant="floating"
+          style={[styles.backButton, { top: insets.top + spacing.md }]}
+        />
+      ) : (
+        <View style={styles.header}>
+          <ScreenHeader title={title} />
+        </View>
+      )}
+      <ScrollView bounces={false} scrollEventThrottle={32} onScroll={handleScroll}>
+        <View style={{ height: heroHeight }}>{hero}</View>
+        <View style={styles.body}>{children}</View>
+      </ScrollView>
+      {footer}
+    </Screen>
+  );
+}
+
+HeroScreen.propTypes = {
+  title: PropTypes.string.isRequired,
+  hero: PropTypes.node.isRequired,
+  footer: PropTypes.node,
+  children: PropTypes.node,
+};
+
+const styles = StyleSheet.create({
+  backButton: { position: 'absolute', zIndex: 1, left: spacing.screen },
+  header: {
+    position: 'absolute',
+    zIndex: 1,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  body: {
+    gap: spacing.xl,
+    marginTop: -radii.card,
+    padding: spacing.screen,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+});

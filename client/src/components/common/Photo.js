@@ -1,0 +1,25 @@
+import { Image } from 'expo-image';
+import PropTypes from 'prop-types';
+import { StyleSheet } from 'react-native';
+
+import { ANIMATION_DURATION_MS, colors } from '../../theme';
+import { stylePropType } from './propTypes';
+
+/** An image that fills its box. Without `description`, screen readers skip it. */
+export function Photo({ uri, description = '', style, ...imageProps }) {
+  return (
+    <Image
+      source={uri}
+      recyclingKey={uri}
+      accessible={description !== ''}
+      accessibilityLabel={description}
+      transition={ANIMATION_DURATION_MS}
+      style={[styles.photo, style]}
+      {...imageProps}
+    />
+  );
+}
+
+Photo.propTypes = { uri: PropTypes.string, description: PropTypes.string, style: stylePropType };
+
+const styles = StyleSheet.create({ photo: { backgroundColor: colors.border } });

@@ -1,0 +1,7 @@
+import { getVisitedStations } from '../domain/visits';
+import { useVisitsStore } from './useStores';
+
+/** Returns the visited stations of `tour`. A saved position causes no re-render. */
+export function useVisitedStations(tour) {
+  return useVisitsStore((state) => getVisitedStations(state, tour));
+}
