@@ -1,0 +1,46 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { CategoryField } from '../components/feedback/CategoryField';
+import { MessageField } from '../components/feedback/MessageField';
+import { RatingField } from '../components/feedback/RatingField';
+import { SendControls } from '../components/feedback/SendControls';
+import { SubjectFields } from '../components/feedback/SubjectFields';
+import { useScrollContentStyle } from '../hooks/useScrollContentStyle';
+import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../hooks/useTranslation';
+import { styles } from '../styles/feedbackStyles';
+
+/** The optional route params `siteId` and `stationId` prefill the draft. */
+export function FeedbackScreen() {
+  const { t } = useTranslation();
+  const { feedback } = useServices();
+  const { siteId, stationId = null } = useRoute().params ?? {};
+  const contentStyle = useScrollContentStyle();
+
+  useEffect(() => {
+    if (siteId) feedback.updateDraft({ siteId, stationId });
+  }, [feedback, siteId, stationId]);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('feedback.title')} />
+      {/* Android is edge-to-edge, so its window does not resize for the keyboard either. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.form}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[contentStyle, styles.fields]}
+        >
+          <RatingField />
+          <CategoryField />
+          <SubjectFields />
+          <MessageField />
+          <SendControls />
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
