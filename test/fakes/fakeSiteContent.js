@@ -37,7 +37,7 @@ const tulumStations = readTulumYaml('stations').map((station) => ({
 }));
 
 /** Returns `text` for English, and for example "El Castillo (fr)" for another language. */
-export const localizeText = (text, lang) => (lang === 'en' ? text : `${text} (${lang})`);
+const localizeText = (text, lang) => (lang === 'en' ? text : `${text} (${lang})`);
 
 function createSiteText(siteId, lang) {
   const names = SITE_NAMES[siteId] ?? { en: siteId };

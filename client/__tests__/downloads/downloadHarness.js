@@ -117,6 +117,9 @@ export function createHarness(host = createFakePackHost()) {
     listRequestedFiles: () => host.requestedUrls.filter((url) => PACK_FILE_PATTERN.test(url)),
     listVerifiedFiles: () => fileSystem.listFilePaths().filter((path) => path.includes('/files/')),
 
+    readFirstAudio: () =>
+      fileSystem.readUri(harness.getTour().stations[0].audioUri).body.toString(),
+
     /** Returns true when every file that `tour` names exists. */
     isPlayable(tour) {
       const stationUris = tour.stations.flatMap(({ audioUri, photos }) => [

@@ -3,29 +3,33 @@ import { createFakePackHost } from '../../../test/fakes/fakePackHost';
 import { createHarness, flushPromises, SITE_ID } from './downloadHarness';
 
 const LANGUAGES = ['en', 'de'];
+// Every publication changes two files without changing their size, so a mixed pack is detectable.
+const REVISED_PATHS = ['audio/welcome.m4a', 'audio/wall.m4a'];
+const REVISED_SIZE_BYTES = 100;
 
 /** Drives the pack services through arbitrary steps, and reports each broken invariant. */
 export async function createDownloadSimulation() {
   const harness = createHarness(createFakePackHost({ siteIds: [SITE_ID], languageCodes: [] }));
   const { fileSystem, host, network, storage } = harness;
   const violations = [];
-  const publishedManifests = { en: [], de: [] };
   // URLs whose file the current transfer has fetched and verified.
   const verifiedUrls = { en: new Set(), de: new Set() };
   // Languages that finished installing and have not been deleted since.
   const retainedLanguages = new Set();
+  // Languages that this process has deleted and not been asked to download since.
+  const deletedLanguages = new Set();
   let lang = 'en';
+  let revision = 0;
   let haveWritesFailed = false;
 
   function publishPack(packLang, version) {
-    const audio = createContent(`${packLang} revision ${publishedManifests[packLang].length}`, 100);
-    const editContents = (contents) => contents.set('audio/welcome.m4a', audio);
-    const { manifest } = host.publishPack(SITE_ID, packLang, {
-      version,
-      stationCount: 2,
-      editContents,
-    });
-    publishedManifests[packLang].push(manifest);
+    revision += 1;
+    function editContents(contents) {
+      for (const path of REVISED_PATHS) {
+        contents.set(path, createContent(`${packLang} ${path} ${revision}`, REVISED_SIZE_BYTES));
+      }
+    }
+    host.publishPack(SITE_ID, packLang, { version, stationCount: 2, editContents });
   }
 
   function watchForRepeatedFetches() {
@@ -49,22 +53,25 @@ export async function createDownloadSimulation() {
     verifiedUrls[packLang] = new Set();
   }
 
-  function matchesManifest({ directory }, manifest) {
+  function matchesManifest({ directory }) {
+    const readFile = (path) => fileSystem.readUri(fileSystem.getFileUri(`${directory}/${path}`));
+    const manifest = JSON.parse(readFile('manifest.json').body);
     return manifest.files.every(({ path, md5 }) => {
-      const content = fileSystem.readUri(fileSystem.getFileUri(`${directory}/files/${path}`));
+      const content = readFile(`files/${path}`);
       return content !== null && computeContentMd5(content) === md5;
     });
   }
 
   function checkPack(packLang) {
     const pack = harness.getInstalledPack(packLang);
-    const isWhole =
-      pack &&
-      publishedManifests[packLang].some((manifest) => matchesManifest(pack, manifest)) &&
-      harness.isPlayable(harness.getTour(packLang));
+    const transfer = harness.getTransfer(packLang);
+    const isWhole = pack && matchesManifest(pack) && harness.isPlayable(harness.getTour(packLang));
     if (pack && !isWhole) violations.push(`installed pack is not whole: lang=${packLang}`);
     if (!pack && retainedLanguages.has(packLang)) violations.push(`pack lost: lang=${packLang}`);
-    if (harness.getTransfer(packLang)) return;
+    if ((pack || transfer) && deletedLanguages.has(packLang)) {
+      violations.push(`deleted pack has a record: lang=${packLang}`);
+    }
+    if (transfer) return;
     forgetTransfer(packLang);
     if (pack) retainedLanguages.add(packLang);
   }
@@ -86,13 +93,17 @@ export async function createDownloadSimulation() {
     // A transfer whose record was never stored starts again.
     if (haveWritesFailed) LANGUAGES.forEach(forgetTransfer);
     haveWritesFailed = false;
+    deletedLanguages.clear();
     storage.restoreWrites();
     await harness.launch();
     checkOrphanFiles();
   }
 
   const actions = {
-    startDownload: () => harness.downloadPack(lang),
+    startDownload() {
+      deletedLanguages.delete(lang);
+      harness.downloadPack(lang);
+    },
     pauseDownload: () => harness.downloads.pauseDownload(SITE_ID, lang),
     cancelDownload() {
       forgetTransfer(lang);
@@ -101,13 +112,14 @@ export async function createDownloadSimulation() {
     deletePack() {
       forgetTransfer(lang);
       retainedLanguages.delete(lang);
+      deletedLanguages.add(lang);
       harness.downloads.deletePack(SITE_ID, lang);
     },
     async startUpdate() {
-      const { catalogue, downloads } = harness;
+      const { catalogue, process } = harness;
       publishPack(lang);
       await catalogue.refreshCatalogue();
-      downloads.startDownload(SITE_ID, lang);
+      if (process.isAlive()) actions.startDownload();
     },
     publishVersion: () => publishPack(lang),
     republishVersion: () => publishPack(lang, host.getPack(SITE_ID, lang).version),

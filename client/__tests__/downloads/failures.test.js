@@ -1,4 +1,5 @@
 import { faults } from '../../../test/fakes/fakeFaults';
+import { createContent } from '../../../test/fakes/fakeFileContent';
 import { PACK_FILE_PATTERN } from '../../../test/fakes/fakePackHost';
 import {
   flushPromises,
@@ -62,6 +63,15 @@ describe.each([
 });
 
 describe('a captive portal', () => {
+  it('is not suspected for markup whose md5 matches', async () => {
+    const image = createContent('<!-- Site plan --><svg/>');
+    await harness.publishUpdate({ editContents: (contents) => contents.set('plan.svg', image) });
+
+    await harness.downloadPack();
+
+    expect(harness.getState()).toBe('downloaded');
+  });
+
   it('is recognized in place of the manifest', async () => {
     harness.host.addFault(/manifest/, faults.captivePortal);
 
@@ -80,6 +90,17 @@ describe('a captive portal', () => {
     await harness.downloadPack();
 
     expect(harness.getTransfer().error.code).toBe('captive_portal');
+  });
+});
+
+describe('an unreadable network state', () => {
+  it('does not hide a failure', async () => {
+    jest.spyOn(harness.network, 'getIsOnline').mockRejectedValue(new Error('No network access'));
+    harness.host.addFault(AUDIO_PATTERN, faults.connectionReset);
+
+    await harness.downloadPack();
+
+    expect(harness.getTransfer()).toMatchObject({ state: 'failed', error: { code: 'network' } });
   });
 });
 

@@ -1,13 +1,10 @@
 import { faults } from '../../../test/fakes/fakeFaults';
 import { createContent } from '../../../test/fakes/fakeFileContent';
-import { flushPromises, launchHarness, launchWithPack, SITE_ID } from './downloadHarness';
+import { flushPromises, launchWithPack, SITE_ID } from './downloadHarness';
 
 jest.useFakeTimers();
 
 let harness;
-
-const readFirstAudio = () =>
-  harness.fileSystem.readUri(harness.getTour().stations[0].audioUri).body.toString();
 
 describe('a newer version of an installed pack', () => {
   let oldTour;
@@ -25,7 +22,7 @@ describe('a newer version of an installed pack', () => {
   it('replaces the audio once installed', async () => {
     await harness.downloadPack();
 
-    expect(readFirstAudio()).toBe('tulum audio/welcome.m4a en v2');
+    expect(harness.readFirstAudio()).toBe('tulum audio/welcome.m4a en v2');
   });
 
   it('fetches only the file that changed', async () => {
@@ -95,7 +92,7 @@ describe('a newer version of an installed pack', () => {
     });
 
     it('plays the old version', () => {
-      expect(readFirstAudio()).toBe('tulum audio/welcome.m4a en v1');
+      expect(harness.readFirstAudio()).toBe('tulum audio/welcome.m4a en v1');
     });
   });
 
@@ -113,7 +110,7 @@ describe('a newer version of an installed pack', () => {
     it('plays the old version after a relaunch', async () => {
       await harness.launch();
 
-      expect(readFirstAudio()).toBe('tulum audio/welcome.m4a en v1');
+      expect(harness.readFirstAudio()).toBe('tulum audio/welcome.m4a en v1');
     });
 
     it('switches on retry', async () => {
@@ -148,60 +145,6 @@ describe('a newer version of an installed pack', () => {
 
       expect(harness.fileSystem.listFilePaths(oldTour.directory)).toEqual([]);
     });
-  });
-});
-
-describe.each([
-  ['a newer version', 2],
-  ['the same version with other content', 1],
-])('%s, published while a download is paused', (_description, version) => {
-  async function publishWhilePaused() {
-    await harness.downloadFraction(0.4);
-    harness.downloads.pauseDownload(SITE_ID, 'en');
-    harness.host.publishPack(SITE_ID, 'en', {
-      version,
-      editContents: (contents) => contents.set('audio/welcome.m4a', createContent('new', 600_000)),
-    });
-    harness.host.clearRequestLog();
-  }
-
-  beforeEach(async () => {
-    harness = await launchHarness();
-  });
-
-  it('is found through a catalogue refresh', async () => {
-    await publishWhilePaused();
-
-    await harness.downloadPack();
-
-    expect(harness.getInstalledPack().packVersion).toBe(version);
-  });
-
-  it('replaces a finished file that changed', async () => {
-    await publishWhilePaused();
-
-    await harness.downloadPack();
-
-    expect(readFirstAudio()).toBe('new');
-  });
-
-  it('replaces a finished file that changed when manifests have no md5', async () => {
-    harness.host.addFault(/manifest/, faults.omitMd5);
-    await publishWhilePaused();
-    await harness.catalogue.refreshCatalogue();
-    harness.host.addFault(/manifest/, faults.omitMd5);
-
-    await harness.downloadPack();
-
-    expect(readFirstAudio()).toBe('new');
-  });
-
-  it('reuses a finished file that did not change', async () => {
-    await publishWhilePaused();
-
-    await harness.downloadPack();
-
-    expect(harness.listRequestedFiles()).not.toContainEqual(expect.stringMatching('audio-wall'));
   });
 });
 

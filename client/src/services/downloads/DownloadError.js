@@ -1,5 +1,7 @@
 import { PackFormatError } from '@sacbe/pack-format';
 
+import { readIsOnline } from './readIsOnline';
+
 const NETWORK_AUTHENTICATION_REQUIRED = 511;
 const HTML_PATTERN = /^[^\w{["]*<(!--|!doctype html|html|head|body|meta|script|\?xml[^]*<html)/i;
 
@@ -36,5 +38,5 @@ export async function classifyError(error, network) {
   // Requests throw only DownloadErrors, so any other error comes from the file system.
   if (!(error instanceof DownloadError)) return 'write_failed';
   const isUnanswered = error.code === 'network' || error.code === 'timeout';
-  return isUnanswered && !(await network.getIsOnline()) ? 'offline' : error.code;
+  return isUnanswered && !(await readIsOnline(network)) ? 'offline' : error.code;
 }

@@ -7,6 +7,7 @@ import { createPackDownloader } from './packDownloader';
 import { createPackLibrary } from './packLibrary';
 import { createPackStorage } from './packStorage';
 import { createPackTransfer } from './packTransfer';
+import { readIsOnline } from './readIsOnline';
 import { restorePacks } from './restorePacks';
 import { createTransferQueue } from './transferQueue';
 
@@ -41,7 +42,7 @@ export function createPackServices({ adapters, stores }) {
     else queue.pauseForOffline();
   }
 
-  const checkConnectivity = () => network.getIsOnline().then(handleConnectivity);
+  const checkConnectivity = () => readIsOnline(network).then(handleConnectivity);
 
   /** Call once the persisted stores are hydrated. Waits for the disk, never for the network. */
   async function initialize() {

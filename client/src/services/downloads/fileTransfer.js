@@ -18,12 +18,14 @@ export function createFileTransfer({ fileSystem, packStorage, packKey, directory
 
   async function commitFile(file, temporaryPath) {
     const sizeBytes = await fileSystem.getFileSize(temporaryPath);
-    if (sizeBytes > 0) {
+    const md5 = file.md5 && (await fileSystem.computeMd5(temporaryPath));
+    const isMd5Confirmed = Boolean(md5) && md5 === file.md5;
+    if (!isMd5Confirmed && sizeBytes > 0) {
       const firstBytes = await fileSystem.readFirstBytes(temporaryPath, HTML_SNIFF_LENGTH);
       assertNotHtml(file.url, String.fromCharCode(...firstBytes));
     }
     assertFieldMatches(file, 'sizeBytes', sizeBytes);
-    if (file.md5) assertFieldMatches(file, 'md5', await fileSystem.computeMd5(temporaryPath));
+    assertFieldMatches(file, 'md5', md5);
     await fileSystem.moveFile(temporaryPath, getContentPath(directory, file.path));
   }
 

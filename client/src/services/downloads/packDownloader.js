@@ -4,6 +4,9 @@ import { DownloadError } from './DownloadError';
 // Object stores such as S3 answer 403 for a missing file.
 const MISSING_FILE_STATUSES = [403, 404, 410];
 
+const isSamePublication = (first, second) =>
+  first?.version === second?.version && first?.manifestUrl === second?.manifestUrl;
+
 /** Creates the service that chooses which manifest a transfer follows. */
 export function createPackDownloader({
   stores,
@@ -41,8 +44,8 @@ export function createPackDownloader({
    */
   async function downloadPack(packKey, signal) {
     const transfer = records.getTransfer(packKey);
-    const getManifestUrl = () => catalogue.findPack(transfer.siteId, transfer.lang)?.manifestUrl;
-    const initialManifestUrl = getManifestUrl();
+    const findCataloguePack = () => catalogue.findPack(transfer.siteId, transfer.lang);
+    const initialCataloguePack = findCataloguePack();
     const repairSource = await readRepairSource(packKey, transfer);
     try {
       const source = repairSource ?? (await fetchCatalogueSource(transfer, signal));
@@ -53,7 +56,8 @@ export function createPackDownloader({
         MISSING_FILE_STATUSES.includes(error.httpStatus) || error.code === 'corrupt_file';
       if (!mayBeReplaced) throw error;
       await rejectOnAbort(catalogue.refreshCatalogue(), signal);
-      if (!repairSource && getManifestUrl() === initialManifestUrl) throw error;
+      if (!repairSource && isSamePublication(initialCataloguePack, findCataloguePack()))
+        throw error;
       const currentSource = await fetchCatalogueSource(transfer, signal);
       await packTransfer.transferPack(packKey, currentSource, signal);
     }

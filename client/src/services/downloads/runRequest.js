@@ -24,9 +24,12 @@ export async function runRequest({ url, signal }, sendRequest) {
     const request = sendRequest({ signal: controller.signal, restartTimeout });
     return await rejectOnAbort(request, controller.signal);
   } catch (error) {
+    const hasTimedOut = controller.signal.aborted && !signal?.aborted;
+    // Stops the body of a refused response, and any late progress event.
+    abortRequest();
     if (error instanceof DownloadError || signal?.aborted) throw error;
     if (error.httpStatus) throw createHttpError(url, error.httpStatus);
-    if (controller.signal.aborted) {
+    if (hasTimedOut) {
       throw new DownloadError('timeout', `url=${url}: exceeded timeoutMs=${TIMEOUT_MS}`);
     }
     throw new DownloadError('network', `url=${url}: ${error.message}`);

@@ -33,8 +33,10 @@ export function createTransferQueue({ adapters, stores, records, downloader, cle
     if (signal.aborted) return;
     records.updateTransfer(packKey, { state: 'downloading' });
     const failure = await attemptDownload(packKey, job);
-    // Whoever aborted the job has updated the record, but a pause can come too late to take effect.
-    if (signal.aborted && (failure || jobsByPackKey.has(packKey))) return;
+    // Whoever aborts a job updates its record. Only an abort that came too late to prevent the
+    // installation leaves a record to remove, unless a newer job has taken that record over.
+    const hasNewerJob = signal.aborted && jobsByPackKey.has(packKey);
+    if (hasNewerJob || (signal.aborted && failure)) return;
 
     jobsByPackKey.delete(packKey);
     if (!failure) {
