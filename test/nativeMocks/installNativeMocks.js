@@ -26,6 +26,8 @@ export function installNativeMocks({ host = createFakePackHost({ languageCodes: 
   const mocks = [network, fileSystem, audio, location, system];
   const modules = Object.assign({}, ...mocks.map((mock) => mock.modules));
   Object.entries(modules).forEach(([name, mockModule]) => jest.doMock(name, () => mockModule));
+  // A component, whose import would load a second React and Reanimated on every launch.
+  jest.doMock('../../client/src/adapters/BaseMap', () => ({ BaseMap: () => null }));
   globalThis.fetch = network.controls.fetch;
 
   /** Loads the real device adapters over this device's mocks, as a launch of the app does. */

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readConfig } from '../config';
 import { createAppStateAdapter } from './appState';
 import { createAudioAdapter } from './audio';
+import { BaseMap } from './BaseMap';
 import { createClipboardAdapter } from './clipboard';
 import { createClockAdapter } from './clock';
 import { createFileSystemAdapter } from './fileSystem';
@@ -14,8 +15,9 @@ import { createSystemSettingsAdapter } from './systemSettings';
 
 /** Creates the adapters that connect the services to a phone. */
 export function createDeviceAdapters() {
+  const config = readConfig();
   return {
-    config: readConfig(),
+    config,
     clock: createClockAdapter(),
     appState: createAppStateAdapter(),
     storage: AsyncStorage,
@@ -27,6 +29,6 @@ export function createDeviceAdapters() {
     mail: createMailAdapter(),
     clipboard: createClipboardAdapter(),
     systemSettings: createSystemSettingsAdapter(),
-    BaseMap: null,
+    BaseMap: config.hasGoogleMapsKey ? BaseMap : null,
   };
 }

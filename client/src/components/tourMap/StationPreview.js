@@ -1,0 +1,103 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { computeDistanceM } from '@sacbe/pack-format';
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { isPlaybackActive, isStationInPlayer } from '../../domain/playback';
+import { useServices } from '../../hooks/useServices';
+import { usePlaybackStore, useTourStore } from '../../hooks/useStores';
+import { useTranslation } from '../../hooks/useTranslation';
+import { spacing } from '../../theme';
+import { formatTimecode } from '../../utils/formatTimecode';
+import { Button } from '../common/Button';
+import { stationPropType, tourPropType } from '../common/propTypes';
+import { SheetPanel } from '../common/SheetPanel';
+import { TitleBlock } from '../common/TitleBlock';
+
+// The top bar and the preview's text take about this height. The photo and the map share the rest.
+const RESERVED_HEIGHT = 380;
+const PHOTO_HEIGHT_FRACTION = 0.42;
+
+function PreviewTitle({ tour, station }) {
+  const { t, formatDistance } = useTranslation();
+  const distance = useTourStore(
+    ({ latestFix }) => latestFix && formatDistance(computeDistanceM(latestFix, station)),
+  );
+  const details = [
+    t('player.stationNumber', { number: station.order }),
+    formatTimecode(station.durationSec),
+    distance && t('tourMap.preview.distance', { distance }),
+  ];
+  return (
+    <TitleBlock
+      overline={details.filter(Boolean).join(' · ')}
+      title={station.title}
+      variant="title"
+      lang={tour.lang}
+    />
+  );
+}
+
+PreviewTitle.propTypes = { tour: tourPropType.isRequired, station: stationPropType.isRequired };
+
+/** The selected station's sheet, with Play and Open. The map above it stays usable. */
+export function StationPreview({ tour, station, onLayout, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { playback } = useServices();
+  const photoHeight = (useSafeAreaFrame().height - RESERVED_HEIGHT) * PHOTO_HEIGHT_FRACTION;
+  const isPlaying = usePlaybackStore(
+    (state) => isPlaybackActive(state) && isStationInPlayer(state, station),
+  );
+
+  // Android's back button closes the preview instead of ending the tour.
+  usePreventRemove(true, onClose);
+
+  function toggleNarration() {
+    playback.toggleStation(tour, station);
+    onClose();
+  }
+
+  function openStation() {
+    navigation.navigate('StationDetail', { siteId: tour.siteId, stationId: station.id });
+    onClose();
+  }
+
+  return (
+    <SheetPanel
+      imageUri={station.photos[0].uri}
+      imageHeight={photoHeight}
+      onLayout={onLayout}
+      onClose={onClose}
+    >
+      <PreviewTitle tour={tour} station={station} />
+      <View style={styles.actions}>
+        <Button
+          icon={isPlaying ? 'pause' : 'play'}
+          label={t(isPlaying ? 'player.pause' : 'player.play')}
+          style={styles.action}
+          onPress={toggleNarration}
+        />
+        <Button
+          variant="secondary"
+          label={t('tourMap.preview.open')}
+          style={styles.action}
+          onPress={openStation}
+        />
+      </View>
+    </SheetPanel>
+  );
+}
+
+StationPreview.propTypes = {
+  tour: tourPropType.isRequired,
+  station: stationPropType.isRequired,
+  onLayout: PropTypes.func.isRequired,
+  onClose: PropTypes.func.isRequired,
+};
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  action: { flexGrow: 1, minWidth: '40%' },
+});
