@@ -6,6 +6,7 @@ import { createAudioAdapter } from '../../../client/src/adapters/audio';
 import { createClipboardAdapter } from '../../../client/src/adapters/clipboard';
 import { createBlobStore } from './blobStore';
 import { createSimulatedFileSystem } from './fileSystem';
+import { ignoreInterruptedPlay } from './ignoreInterruptedPlay';
 import { createSimulatedLocation } from './location';
 import { createSimulatedMail } from './mail';
 import { createSimulatedNetwork } from './network';
@@ -16,6 +17,7 @@ export function createPreviewAdapters({ catalogueUrl, previewStores }) {
   const { device: deviceStore, panel: panelStore } = previewStores;
   const clock = { getNowMs: () => Date.now() + deviceStore.getState().clockOffsetMs };
   const network = createSimulatedNetwork(deviceStore);
+  ignoreInterruptedPlay();
 
   return {
     config: {
