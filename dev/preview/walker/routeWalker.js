@@ -1,7 +1,9 @@
 import { computeDistanceM } from '@sacbe/pack-format';
 import { createStore } from 'zustand/vanilla';
 
-import { computeBearingDeg, createWaypoints, offsetCoordinate } from './routeGeometry';
+import { computeBearingDeg } from '../../../client/src/utils/bearing';
+import { offsetCoordinate } from '../../../test/support/offsetCoordinate';
+import { createWaypoints } from './createWaypoints';
 
 const FIX_INTERVAL_MS = 500;
 const WALKING_SPEED_M_PER_SEC = 1.4;
@@ -40,7 +42,10 @@ export function createRouteWalker({ location, appStores, walkStore }) {
 
   function emitPosition() {
     const { gpsNoiseM } = walkStore.getState();
-    const coordinate = offsetCoordinate(position, Math.random() * 360, Math.random() * gpsNoiseM);
+    const coordinate = offsetCoordinate(position, {
+      bearingDeg: Math.random() * 360,
+      distanceM: Math.random() * gpsNoiseM,
+    });
     location.emitLocationFix({ ...coordinate, accuracyM: BEST_ACCURACY_M + gpsNoiseM });
   }
 
@@ -62,7 +67,7 @@ export function createRouteWalker({ location, appStores, walkStore }) {
       const segmentM = computeDistanceM(position, waypoint);
       if (segmentM > remainingM) {
         const headingDeg = computeBearingDeg(position, waypoint);
-        position = offsetCoordinate(position, headingDeg, remainingM);
+        position = offsetCoordinate(position, { bearingDeg: headingDeg, distanceM: remainingM });
         location.emitHeading(headingDeg);
         return;
       }
