@@ -24,11 +24,17 @@ export function createCatalogueService({ adapters, stores, catalogueClient }) {
     return pendingRefresh;
   }
 
+  /** Repeats a failed refresh. A tour makes no request, so the retry waits for a later call. */
+  function retryFailedRefresh() {
+    const hasFailed = stores.catalogueRequest.getState().errorCode !== null;
+    if (hasFailed && stores.tour.getState().activeTour === null) refreshCatalogue();
+  }
+
   /** Returns the cached catalogue's entry for a pack, or undefined. */
   function findPack(siteId, lang) {
     const { catalogue } = stores.catalogue.getState();
     return catalogue?.sites.find((site) => site.id === siteId)?.packs[lang];
   }
 
-  return { refreshCatalogue, findPack };
+  return { refreshCatalogue, retryFailedRefresh, findPack };
 }

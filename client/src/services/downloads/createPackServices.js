@@ -38,8 +38,12 @@ export function createPackServices({ adapters, stores }) {
 
   function handleConnectivity(isOnline) {
     stores.device.setState({ isOnline });
-    if (isOnline) queue.resumeAutomatically();
-    else queue.pauseForOffline();
+    if (isOnline) {
+      catalogue.retryFailedRefresh();
+      queue.resumeAutomatically();
+    } else {
+      queue.pauseForOffline();
+    }
   }
 
   const checkConnectivity = () => readIsOnline(network).then(handleConnectivity);
