@@ -54,10 +54,9 @@ export function SiteDetailScreen() {
             />
           </RowGroup>
         )}
-        <AppText>{site.description}</AppText>
       </View>
-      {site.previewUris.length > 0 && (
-        <Section title={t('siteDetail.onThisTour')}>
+      <Section title={t('siteDetail.onThisTour')}>
+        {site.previewUris.length > 0 && (
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
@@ -68,8 +67,9 @@ export function SiteDetailScreen() {
               <SitePhoto key={uri} uri={uri} style={styles.preview} />
             ))}
           </ScrollView>
-        </Section>
-      )}
+        )}
+        <AppText>{site.description}</AppText>
+      </Section>
       <Section title={t('siteDetail.beforeYouGo')}>
         <BulletList items={visitTips} />
       </Section>

@@ -7,5 +7,5 @@ export const styles = StyleSheet.create({
   summary: { gap: spacing.lg },
   previewStrip: { marginHorizontal: -spacing.screen },
   previewContent: { gap: spacing.md, paddingHorizontal: spacing.screen },
-  preview: { width: 148, height: 148, borderRadius: radii.button },
+  preview: { width: 140, height: 120, borderRadius: radii.button },
 });

@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, fontSize: 13 },
 });

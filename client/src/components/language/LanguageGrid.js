@@ -8,24 +8,27 @@ import { colors, radii, spacing } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 
+const CELL_PADDING = spacing.md / 2;
+
 /** The ten languages. The interface language is highlighted and captioned `currentCaption`. */
 export function LanguageGrid({ currentCaption, onSelect }) {
   const { t, lang: currentLang } = useTranslation();
   return (
     <View style={styles.grid}>
       {LANGUAGE_CODES.map((lang) => (
-        <AppPressable
-          key={lang}
-          style={[styles.option, lang === currentLang && styles.currentOption]}
-          onPress={() => onSelect(lang)}
-        >
-          <AppText variant="bodyStrong" lang={lang}>
-            {NATIVE_LANGUAGE_NAMES[lang]}
-          </AppText>
-          <AppText variant="caption" color={colors.textSecondary}>
-            {lang === currentLang ? currentCaption : t(`languageNames.${lang}`)}
-          </AppText>
-        </AppPressable>
+        <View key={lang} style={styles.cell}>
+          <AppPressable
+            style={[styles.option, lang === currentLang && styles.currentOption]}
+            onPress={() => onSelect(lang)}
+          >
+            <AppText variant="bodyStrong" lang={lang}>
+              {NATIVE_LANGUAGE_NAMES[lang]}
+            </AppText>
+            <AppText variant="caption" color={colors.textSecondary}>
+              {lang === currentLang ? currentCaption : t(`languageNames.${lang}`)}
+            </AppText>
+          </AppPressable>
+        </View>
       ))}
     </View>
   );
@@ -37,11 +40,10 @@ LanguageGrid.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   // Two columns; an option whose text needs more than half the width takes a whole row.
+  cell: { flexGrow: 1, minWidth: '50%', padding: CELL_PADDING },
   option: {
-    flexGrow: 1,
-    minWidth: '47%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderWidth: 1,
