@@ -1,4 +1,5 @@
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
+import { deferMethod } from '../../../test/support/deferMethod';
 import {
   arriveAtStation,
   finishNarration,
@@ -13,17 +14,6 @@ import {
 } from '../../../test/support/launchServices';
 
 afterEach(() => jest.restoreAllMocks());
-
-/** Makes `adapter[methodName]` wait until the returned function is called. */
-function deferMethod(adapter, methodName) {
-  const originalMethod = adapter[methodName];
-  let releaseCall;
-  const releasePromise = new Promise((resolve) => {
-    releaseCall = resolve;
-  });
-  adapter[methodName] = (options) => releasePromise.then(() => originalMethod(options));
-  return releaseCall;
-}
 
 describe('location tracking', () => {
   it('requests no permission before a tour', async () => {
