@@ -1,5 +1,71 @@
-import { ScreenHeader } from '../components/common/ScreenHeader';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
+import { HeroScreen } from '../components/common/HeroScreen';
+import { TitleBlock } from '../components/common/TitleBlock';
+import { UnavailableSite } from '../components/common/UnavailableSite';
+import { CAPTION_BAR_HEIGHT, PhotoCarousel } from '../components/photos/PhotoCarousel';
+import { AdjacentStationButtons } from '../components/stationDetail/AdjacentStationButtons';
+import { PlayPauseButton } from '../components/stationDetail/PlayPauseButton';
+import { StationFooter } from '../components/stationDetail/StationFooter';
+import { StationPlayer } from '../components/stationDetail/StationPlayer';
+import { StationSections } from '../components/stationDetail/StationSections';
+import { VisitedButton } from '../components/stationDetail/VisitedButton';
+import { useFollowPlayer, useRouteStation } from '../hooks/useRouteStation';
+import { useTranslation } from '../hooks/useTranslation';
+import { styles } from '../styles/stationDetailStyles';
+import { sizes } from '../theme';
+
+/** Route params: `siteId` and `stationId`. */
 export function StationDetailScreen() {
-  return <ScreenHeader title="StationDetail" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { tour, station } = useRouteStation();
+  useFollowPlayer();
+  if (station === null) return <UnavailableSite />;
+
+  function openPhoto(photoIndex) {
+    navigation.navigate('PhotoViewer', { siteId: tour.siteId, stationId: station.id, photoIndex });
+  }
+
+  // The key resets the scroll position and the carousel for another station or pack. The footer
+  // is outside it, so that Previous and Next keep screen reader focus.
+  return (
+    <View style={styles.screen}>
+      <HeroScreen
+        key={`${tour.directory}/${station.id}`}
+        title={station.title}
+        titleLang={tour.lang}
+        hero={
+          <PhotoCarousel
+            photos={station.photos}
+            title={station.title}
+            lang={tour.lang}
+            onOpen={openPhoto}
+          />
+        }
+        heroExtraHeight={CAPTION_BAR_HEIGHT / 2}
+        headerAction={<PlayPauseButton tour={tour} station={station} size={sizes.touchTarget} />}
+      >
+        <View style={styles.summary}>
+          <View>
+            <TitleBlock
+              overline={t('station.position', {
+                number: station.order,
+                total: tour.stations.length,
+              })}
+              title={station.title}
+              lang={tour.lang}
+            />
+            <StationPlayer tour={tour} station={station} />
+          </View>
+          <VisitedButton tour={tour} station={station} />
+        </View>
+        <StationSections tour={tour} station={station} />
+      </HeroScreen>
+      <StationFooter station={station}>
+        <AdjacentStationButtons tour={tour} station={station} />
+      </StationFooter>
+    </View>
+  );
 }

@@ -4,20 +4,30 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
+import { StatusBarScrim } from './StatusBarScrim';
 
 const HERO_HEIGHT_FRACTION = 0.38;
 
 /**
  * A scrolling screen headed by a picture, with a fixed `footer`. The body's rounded corners
- * overlap the bottom of `hero` by `radii.card`. A title bar replaces the picture once it is
- * scrolled away.
+ * overlap the bottom of `hero` by `radii.card`. A title bar, ending in `headerAction`, replaces
+ * the picture once it is scrolled away.
  */
-export function HeroScreen({ title, hero, footer, children }) {
+export function HeroScreen({
+  title,
+  titleLang,
+  hero,
+  heroExtraHeight = 0,
+  headerAction,
+  footer,
+  children,
+}) {
   const insets = useSafeAreaInsets();
-  const heroHeight = Math.round(useSafeAreaFrame().height * HERO_HEIGHT_FRACTION);
+  const heroHeight = Math.round(useSafeAreaFrame().height * HERO_HEIGHT_FRACTION) + heroExtraHeight;
   const [isHeroVisible, setIsHeroVisible] = useState(true);
 
   function handleScroll({ nativeEvent }) {
@@ -34,13 +44,19 @@ export function HeroScreen({ title, hero, footer, children }) {
         />
       ) : (
         <View style={styles.header}>
-          <ScreenHeader title={title} />
+          <ScreenHeader>
+            <AppText variant="bodyStrong" lang={titleLang} numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            {headerAction}
+          </ScreenHeader>
         </View>
       )}
       <ScrollView bounces={false} scrollEventThrottle={32} onScroll={handleScroll}>
         <View style={{ height: heroHeight }}>{hero}</View>
         <View style={styles.body}>{children}</View>
       </ScrollView>
+      {isHeroVisible && <StatusBarScrim />}
       {footer}
     </Screen>
   );
@@ -48,7 +64,10 @@ export function HeroScreen({ title, hero, footer, children }) {
 
 HeroScreen.propTypes = {
   title: PropTypes.string.isRequired,
+  titleLang: PropTypes.string,
   hero: PropTypes.node.isRequired,
+  heroExtraHeight: PropTypes.number,
+  headerAction: PropTypes.node,
   footer: PropTypes.node,
   children: PropTypes.node,
 };
@@ -63,6 +82,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
+  title: { flex: 1 },
   body: {
     gap: spacing.xl,
     marginTop: -radii.card,
