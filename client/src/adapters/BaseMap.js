@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { mapSurfacePropTypes, polylinePropType } from '../components/map/propTypes';
 import { ANIMATION_DURATION_MS, colors } from '../theme';
-import { FIT_EDGE_PADDING, LABEL_MIN_ZOOM } from '../theme/mapMetrics';
+import { FIT_EDGE_PADDING } from '../theme/mapMetrics';
 import { getBoundsCentre } from '../utils/planProjection';
 import {
   convertToLatLng,
@@ -55,7 +55,7 @@ export function BaseMap({
 }) {
   const mapRef = useRef(null);
   const isMotionReduced = useReducedMotion();
-  const [areLabelsVisible, setAreLabelsVisible] = useState(false);
+  const [currentZoom, setCurrentZoom] = useState(0);
   const { n, s, e, w } = tour.bounds;
 
   useImperativeHandle(ref, () => ({
@@ -76,9 +76,9 @@ export function BaseMap({
     if (isGesture) onGestureStart();
   }
 
-  async function updateLabelVisibility() {
+  async function updateCurrentZoom() {
     const { zoom } = await mapRef.current.getCamera();
-    setAreLabelsVisible(zoom >= LABEL_MIN_ZOOM);
+    setCurrentZoom(zoom);
   }
 
   function handlePress({ nativeEvent }) {
@@ -108,7 +108,7 @@ export function BaseMap({
       onMapReady={onMapReady}
       onPress={handlePress}
       onRegionChangeStart={handleRegionChangeStart}
-      onRegionChangeComplete={updateLabelVisibility}
+      onRegionChangeComplete={updateCurrentZoom}
     >
       <Overlay
         image={{ uri: tour.planUri }}
@@ -120,7 +120,7 @@ export function BaseMap({
       <MapLine coordinates={route.ahead} {...LINE_PROPS.ahead} />
       <MapLine coordinates={route.walked} {...LINE_PROPS.walked} />
       <MapLine coordinates={leaderLine} {...LINE_PROPS.leader} />
-      {areLabelsVisible && <LabelMarkers labels={labels} lang={tour.lang} />}
+      <LabelMarkers labels={labels} lang={tour.lang} zoom={currentZoom} />
       <PinMarkers pins={pins} onSelectStation={onSelectStation} />
       {locationFix && (
         <>

@@ -16,7 +16,6 @@ import {
 } from '../components/map/propTypes';
 import { StationPin } from '../components/map/StationPin';
 import { useTranslation } from '../hooks/useTranslation';
-import { colors } from '../theme';
 import {
   CENTRE_ANCHOR,
   LABEL_SIZE,
@@ -78,9 +77,10 @@ PinMarkers.propTypes = {
   onSelectStation: PropTypes.func.isRequired,
 };
 
-/** The landmark labels. */
-export const LabelMarkers = memo(function LabelMarkers({ labels, lang }) {
-  return labels.map((label) => (
+/** The landmark labels that have room at `zoom`. */
+export const LabelMarkers = memo(function LabelMarkers({ labels, lang, zoom }) {
+  const visibleLabels = labels.filter(({ minZoom }) => zoom >= minZoom);
+  return visibleLabels.map((label) => (
     <StaticMarker
       key={label.id}
       coordinate={label}
@@ -97,6 +97,7 @@ export const LabelMarkers = memo(function LabelMarkers({ labels, lang }) {
 LabelMarkers.propTypes = {
   labels: PropTypes.arrayOf(labelPropType).isRequired,
   lang: PropTypes.string.isRequired,
+  zoom: PropTypes.number.isRequired,
 };
 
 /** The location dot. */

@@ -1,9 +1,4 @@
-import {
-  LABEL_MIN_ZOOM,
-  LABEL_OFFSET,
-  LABEL_TEXT_HEIGHT,
-  PIN_HEAD_OFFSET,
-} from '../theme/mapMetrics';
+import { LABEL_OFFSET, LABEL_TEXT_HEIGHT, PIN_HEAD_OFFSET } from '../theme/mapMetrics';
 import {
   convertZoomToScale,
   createPlanProjection,
@@ -16,6 +11,11 @@ const LABEL_ANCHORS = [
   { x: 0.5, y: 1 },
   { x: 0, y: 0.5 },
   { x: 1, y: 0.5 },
+];
+// A label appears from the first Web Mercator zoom level at which it has room, in square points.
+const LABEL_LEVELS = [
+  { zoom: 18.2, maxOverlapArea: 400 },
+  { zoom: 19, maxOverlapArea: Infinity },
 ];
 const CHARACTER_WIDTH = 7;
 const FULL_WIDTH_CHARACTERS = /[\u3000-\u9fff]/g;
@@ -47,31 +47,43 @@ function computeOverlapArea(first, second) {
   return Math.max(0, computeOverlap('x', 'width')) * Math.max(0, computeOverlap('y', 'height'));
 }
 
-/** Returns each landmark with the `anchor` at which its label covers least of the other markers. */
-export function positionLabels({ bounds, stations, landmarks }) {
-  const projection = createPlanProjection(bounds);
-  const scale = convertZoomToScale(projection, LABEL_MIN_ZOOM);
-
-  function getScreenPoint(coordinate) {
-    const { x, y } = projectCoordinate(projection, coordinate);
-    return { x: x * scale, y: y * scale };
-  }
-
-  const occupiedBoxes = [
+function listOccupiedBoxes({ stations, landmarks, labels }, getScreenPoint) {
+  return [
     ...stations
       .map(getScreenPoint)
       .map(({ x, y }) => getSquareBox({ x, y: y - PIN_HEAD_OFFSET }, PIN_HEAD_OFFSET)),
     ...landmarks.map(getScreenPoint).map((point) => getSquareBox(point, LABEL_OFFSET)),
+    ...labels.map((label) => getLabelBox(getScreenPoint(label), label.name, label.anchor)),
   ];
+}
 
-  return landmarks.map((landmark) => {
-    const point = getScreenPoint(landmark);
-    const boxes = LABEL_ANCHORS.map((anchor) => getLabelBox(point, landmark.name, anchor));
-    const overlapAreas = boxes.map((box) =>
-      occupiedBoxes.reduce((area, occupiedBox) => area + computeOverlapArea(box, occupiedBox), 0),
-    );
-    const bestIndex = overlapAreas.indexOf(Math.min(...overlapAreas));
-    occupiedBoxes.push(boxes[bestIndex]);
-    return { ...landmark, anchor: LABEL_ANCHORS[bestIndex] };
+function findBestAnchor(point, name, occupiedBoxes) {
+  const overlapAreas = LABEL_ANCHORS.map((anchor) => {
+    const labelBox = getLabelBox(point, name, anchor);
+    return occupiedBoxes.reduce((area, box) => area + computeOverlapArea(labelBox, box), 0);
   });
+  const overlapArea = Math.min(...overlapAreas);
+  return { anchor: LABEL_ANCHORS[overlapAreas.indexOf(overlapArea)], overlapArea };
+}
+
+/** Returns each landmark with the `anchor` and `minZoom` that keep its label clear of others. */
+export function positionLabels({ bounds, stations, landmarks }) {
+  const projection = createPlanProjection(bounds);
+  const labels = [];
+
+  for (const { zoom, maxOverlapArea } of LABEL_LEVELS) {
+    const scale = convertZoomToScale(projection, zoom);
+    const getScreenPoint = (coordinate) => {
+      const { x, y } = projectCoordinate(projection, coordinate);
+      return { x: x * scale, y: y * scale };
+    };
+    for (const landmark of landmarks) {
+      if (labels.some(({ id }) => id === landmark.id)) continue;
+      const occupiedBoxes = listOccupiedBoxes({ stations, landmarks, labels }, getScreenPoint);
+      const point = getScreenPoint(landmark);
+      const { anchor, overlapArea } = findBestAnchor(point, landmark.name, occupiedBoxes);
+      if (overlapArea <= maxOverlapArea) labels.push({ ...landmark, anchor, minZoom: zoom });
+    }
+  }
+  return labels;
 }

@@ -14,8 +14,6 @@ export const LABEL_SIZE = { width: 168, height: 40 };
 export const LABEL_TEXT_HEIGHT = 20;
 /** The distance from a landmark's coordinate to the nearest edge of its label. */
 export const LABEL_OFFSET = 18;
-/** The Web Mercator zoom level from which labels are drawn. */
-export const LABEL_MIN_ZOOM = 18.2;
 
 /** The margin around fitted coordinates that keeps their pins fully visible. */
 export const FIT_EDGE_PADDING = { top: 56, right: 40, bottom: 24, left: 40 };

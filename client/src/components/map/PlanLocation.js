@@ -72,7 +72,7 @@ export function PlanLocationDot({ projection, locationFix, cameraScale }) {
   }));
   return (
     <PlanMarker point={ORIGIN} size={LOCATION_DOT_SIZE} anchor={CENTRE_ANCHOR} style={dotStyle}>
-      <View accessible role="img" aria-label={t('tourMap.yourLocation')} style={styles.dot}>
+      <View accessible role="img" aria-label={t('tourMap.yourLocation')}>
         <LocationDot />
       </View>
     </PlanMarker>
@@ -91,5 +91,4 @@ const styles = StyleSheet.create({
     borderRadius: CIRCLE_RADIUS,
     backgroundColor: colors.locationTint,
   },
-  dot: { pointerEvents: 'none' },
 });

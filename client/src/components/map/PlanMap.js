@@ -14,7 +14,7 @@ import {
   projectCoordinate,
 } from '../../utils/planProjection';
 import { PlanImage } from './PlanImage';
-import { PlanLabels } from './PlanLabels';
+import { PlanLabel } from './PlanLabel';
 import { PlanLocationDot, PlanLocationUnderlay } from './PlanLocation';
 import { PlanPins } from './PlanPins';
 import { PlanLeaderLine, PlanRoute } from './PlanRoute';
@@ -95,27 +95,31 @@ export function PlanMap({
 
   const layerProps = { projection, cameraScale: scale };
   return (
-    <GestureDetector gesture={gesture}>
-      <View testID="plan-map" collapsable={false} style={styles.viewport} onLayout={onMapReady}>
-        <Animated.View testID="plan-layer" style={[styles.plan, { width, height }, cameraStyle]}>
-          <View style={styles.drawing}>
-            <PlanImage projection={projection} uri={tour.planUri} />
-            <PlanRoute projection={projection} walked={route.walked} ahead={route.ahead} />
-            {locationFix && (
-              <PlanLocationUnderlay
-                {...layerProps}
-                locationFix={locationFix}
-                headingDeg={headingDeg}
-              />
-            )}
-            <PlanLeaderLine projection={projection} coordinates={leaderLine} />
-            <PlanLabels {...layerProps} labels={labels} lang={tour.lang} />
-          </View>
-          <PlanPins {...layerProps} pins={pins} onSelectStation={onSelectStation} />
-          {locationFix && <PlanLocationDot {...layerProps} locationFix={locationFix} />}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <View testID="plan-map" style={styles.viewport} onLayout={onMapReady}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Animated.View testID="plan-layer" style={[styles.plan, { width, height }, cameraStyle]}>
+            <View style={styles.drawing}>
+              <PlanImage projection={projection} uri={tour.planUri} />
+              <PlanRoute projection={projection} walked={route.walked} ahead={route.ahead} />
+              {locationFix && (
+                <PlanLocationUnderlay
+                  {...layerProps}
+                  locationFix={locationFix}
+                  headingDeg={headingDeg}
+                />
+              )}
+              <PlanLeaderLine projection={projection} coordinates={leaderLine} />
+              {labels.map((label) => (
+                <PlanLabel key={label.id} {...layerProps} label={label} lang={tour.lang} />
+              ))}
+            </View>
+            <PlanPins {...layerProps} pins={pins} onSelectStation={onSelectStation} />
+            {locationFix && <PlanLocationDot {...layerProps} locationFix={locationFix} />}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 

@@ -6,7 +6,7 @@ import { stylePropType } from '../common/propTypes';
 import { pointPropType, sizePropType } from './propTypes';
 
 /** Puts the `anchor` of a box of `size` on a plan `point`. `style` transforms it about that point. */
-export function PlanMarker({ point, size, anchor, isInteractive, style, children }) {
+export function PlanMarker({ point, size, anchor, style, children }) {
   const { width, height } = size;
   const centredFrame = {
     left: point.x - width,
@@ -15,10 +15,9 @@ export function PlanMarker({ point, size, anchor, isInteractive, style, children
     height: 2 * height,
   };
   const contentFrame = { left: width * (1 - anchor.x), top: height * (1 - anchor.y), ...size };
-  const frameStyle = isInteractive ? styles.interactiveFrame : styles.inertFrame;
   return (
-    <Animated.View style={[frameStyle, centredFrame, style]}>
-      <View style={[frameStyle, contentFrame]}>{children}</View>
+    <Animated.View style={[styles.frame, centredFrame, style]}>
+      <View style={[styles.frame, contentFrame]}>{children}</View>
     </Animated.View>
   );
 }
@@ -27,12 +26,8 @@ PlanMarker.propTypes = {
   point: pointPropType.isRequired,
   size: sizePropType.isRequired,
   anchor: pointPropType.isRequired,
-  isInteractive: PropTypes.bool,
   style: stylePropType.isRequired,
   children: PropTypes.node,
 };
 
-const styles = StyleSheet.create({
-  interactiveFrame: { position: 'absolute', pointerEvents: 'box-none' },
-  inertFrame: { position: 'absolute', pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ frame: { position: 'absolute', pointerEvents: 'none' } });

@@ -1,12 +1,11 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { PIN_ANCHOR, PIN_HEAD_OFFSET, PIN_HEAD_RADIUS, PIN_SIZE } from '../../theme/mapMetrics';
 import { projectCoordinate } from '../../utils/planProjection';
 import { AppPressable } from '../common/AppPressable';
-import { PlanMarker } from './PlanMarker';
 import { pinPropType, projectionPropType, sharedValuePropType } from './propTypes';
 import { StationPin } from './StationPin';
 
@@ -21,29 +20,27 @@ const HEAD_TOP = PIN_SIZE.height * PIN_ANCHOR.y - PIN_HEAD_OFFSET - PIN_HEAD_RAD
 export const PlanPins = memo(function PlanPins({ projection, pins, cameraScale, onSelectStation }) {
   const scaleStyle = useAnimatedStyle(() => {
     const pinScale = interpolate(cameraScale.get(), CAMERA_SCALE_RANGE, PIN_SCALE_RANGE, 'clamp');
-    return { transform: [{ scale: pinScale / cameraScale.get() }] };
+    return {
+      transform: [{ scale: pinScale / cameraScale.get() }, { translateY: -PIN_HEAD_OFFSET }],
+    };
   });
-  return pins.map((pin) => (
-    <PlanMarker
-      key={pin.id}
-      isInteractive
-      point={projectCoordinate(projection, pin)}
-      size={PIN_SIZE}
-      anchor={PIN_ANCHOR}
-      style={scaleStyle}
-    >
-      <AppPressable
-        aria-label={pin.accessibilityLabel}
-        aria-expanded={pin.isSelected}
-        style={styles.head}
-        onPress={() => onSelectStation(pin.id)}
-      >
-        <View style={styles.pin}>
-          <StationPin pin={pin} />
-        </View>
-      </AppPressable>
-    </PlanMarker>
-  ));
+  return pins.map((pin) => {
+    const { x, y } = projectCoordinate(projection, pin);
+    return (
+      <Animated.View key={pin.id} style={[styles.head, { left: x, top: y }, scaleStyle]}>
+        <AppPressable
+          aria-label={pin.accessibilityLabel}
+          aria-expanded={pin.isSelected}
+          style={styles.button}
+          onPress={() => onSelectStation(pin.id)}
+        >
+          <View style={styles.pin}>
+            <StationPin pin={pin} />
+          </View>
+        </AppPressable>
+      </Animated.View>
+    );
+  });
 });
 
 PlanPins.propTypes = {
@@ -55,6 +52,12 @@ PlanPins.propTypes = {
 
 const styles = StyleSheet.create({
   // Larger buttons would overlap. The map's tap gesture extends the target to the nearest pin.
-  head: { left: HEAD_LEFT, top: HEAD_TOP, width: 2 * PIN_HEAD_RADIUS, height: 2 * PIN_HEAD_RADIUS },
+  head: {
+    position: 'absolute',
+    margin: -PIN_HEAD_RADIUS,
+    width: 2 * PIN_HEAD_RADIUS,
+    height: 2 * PIN_HEAD_RADIUS,
+  },
+  button: { flex: 1 },
   pin: { position: 'absolute', left: -HEAD_LEFT, top: -HEAD_TOP, pointerEvents: 'none' },
 });

@@ -8,7 +8,7 @@ import { projectCoordinate } from '../../utils/planProjection';
 import { pointPropType, polylinePropType, projectionPropType } from './propTypes';
 
 // In plan units, so that the route stays in proportion to the paths under it.
-const WALKED_WIDTH = 10;
+const WALKED_WIDTH = 12;
 const LEADER_WIDTH = 3;
 const DOT_DIAMETER = 10;
 const DOT_INTERVAL = 21;

@@ -38,6 +38,7 @@ export const labelPropType = PropTypes.shape({
   id: PropTypes.string.isRequired,
   name: PropTypes.string.isRequired,
   anchor: pointPropType.isRequired,
+  minZoom: requiredNumber,
 });
 
 /**

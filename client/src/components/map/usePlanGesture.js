@@ -26,6 +26,8 @@ export function usePlanGesture({ camera, layout, onGestureStart, onTap }) {
     const pan = Gesture.Pan()
       .withTestId('plan-pan')
       .averageTouches(true)
+      // A touch stops the momentum of the previous pan.
+      .onBegin(() => setCamera(getCamera()))
       .onStart(() => scheduleOnRN(onGestureStart))
       .onChange(({ changeX, changeY }) => {
         const target = { x: x.get() + changeX, y: y.get() + changeY, scale: scale.get() };

@@ -79,9 +79,9 @@ export function MapBanners({ tour }) {
       style={[styles.list, { maxHeight }]}
       contentContainerStyle={styles.content}
     >
+      <BaseMapConsentBanner />
       <LocationBanner tour={tour} />
       <RepairBanner tour={tour} />
-      <BaseMapConsentBanner />
     </ScrollView>
   );
 }

@@ -14,7 +14,7 @@ import { IconButton } from '../common/IconButton';
 import { tourPropType } from '../common/propTypes';
 import { Toggle } from '../common/Toggle';
 
-const MIN_WIDTH_FOR_SITE_NAME = 375;
+const MIN_WIDTH_FOR_SITE_NAME = 360;
 // Four controls share one row, so, as in a native navigation bar, the text does not scale.
 const MAX_FONT_SCALE = 1;
 

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
-import { LABEL_MIN_ZOOM, LABEL_SIZE } from '../../theme/mapMetrics';
+import { LABEL_SIZE } from '../../theme/mapMetrics';
 import { MAX_SCALE } from '../../utils/planCamera';
 import { convertZoomToScale, projectCoordinate } from '../../utils/planProjection';
 import { LandmarkLabel } from './LandmarkLabel';
@@ -11,17 +11,16 @@ import { labelPropType, projectionPropType, sharedValuePropType } from './propTy
 
 const FADE_START_FRACTION = 0.95;
 
-/** The landmark labels of PlanMap, which fade in as the camera zooms in. */
-export const PlanLabels = memo(function PlanLabels({ projection, labels, lang, cameraScale }) {
-  const opaqueScale = Math.min(convertZoomToScale(projection, LABEL_MIN_ZOOM), MAX_SCALE);
+/** A landmark label of PlanMap, which fades in as the camera zooms in. */
+export const PlanLabel = memo(function PlanLabel({ projection, label, lang, cameraScale }) {
+  const opaqueScale = Math.min(convertZoomToScale(projection, label.minZoom), MAX_SCALE);
   const transparentScale = opaqueScale * FADE_START_FRACTION;
   const zoomStyle = useAnimatedStyle(() => ({
     opacity: interpolate(cameraScale.get(), [transparentScale, opaqueScale], [0, 1], 'clamp'),
     transform: [{ scale: 1 / cameraScale.get() }],
   }));
-  return labels.map((label) => (
+  return (
     <PlanMarker
-      key={label.id}
       point={projectCoordinate(projection, label)}
       size={LABEL_SIZE}
       anchor={label.anchor}
@@ -29,12 +28,12 @@ export const PlanLabels = memo(function PlanLabels({ projection, labels, lang, c
     >
       <LandmarkLabel label={label} lang={lang} />
     </PlanMarker>
-  ));
+  );
 });
 
-PlanLabels.propTypes = {
+PlanLabel.propTypes = {
   projection: projectionPropType.isRequired,
-  labels: PropTypes.arrayOf(labelPropType).isRequired,
+  label: labelPropType.isRequired,
   lang: PropTypes.string.isRequired,
   cameraScale: sharedValuePropType.isRequired,
 };
