@@ -5,6 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 const ANCHOR_FRACTION = 0.4;
 const MANUAL_SCROLL_DISTANCE = 24;
 
+function computeTargetOffset({ itemIndex, itemLayout: { y, height }, viewportHeight }) {
+  const fitsBelowHeader = itemIndex === 0 && y + height <= viewportHeight;
+  if (fitsBelowHeader) return 0;
+  return Math.max(0, y - Math.max(0, viewportHeight - height) * ANCHOR_FRACTION);
+}
+
 /**
  * Keeps the item at `itemIndex` of a ScrollView in view until the reader scrolls. Each item is a
  * direct child of the ScrollView and reports its layout to `handleItemLayout`.
@@ -19,14 +25,13 @@ export function useFollowScroll(itemIndex) {
   const itemLayout = itemLayouts[itemIndex];
 
   useEffect(() => {
-    if (!isFollowing || itemLayout === undefined) return;
-    const remainingHeight = Math.max(0, viewportHeight - itemLayout.height);
-    const targetOffset = Math.max(0, itemLayout.y - remainingHeight * ANCHOR_FRACTION);
+    if (!isFollowing || itemLayout === undefined || viewportHeight === 0) return;
+    const targetOffset = computeTargetOffset({ itemIndex, itemLayout, viewportHeight });
     const scrollState = scrollStateRef.current;
     scrollState.targetOffset = targetOffset;
     scrollState.minTargetDistance = Math.abs(scrollState.offset - targetOffset);
     scrollViewRef.current.scrollTo({ y: targetOffset, animated: !isMotionReduced });
-  }, [isFollowing, isMotionReduced, itemLayout, viewportHeight]);
+  }, [isFollowing, isMotionReduced, itemIndex, itemLayout, viewportHeight]);
 
   // A screen reader or a mouse wheel scrolls with no drag event. Unlike scrollTo, it moves away
   // from targetOffset.

@@ -39,7 +39,7 @@ export function StationDetailScreen() {
         hero={
           <PhotoCarousel
             photos={station.photos}
-            title={station.title}
+            fallbackCaption={tour.siteName}
             lang={tour.lang}
             onOpen={openPhoto}
           />

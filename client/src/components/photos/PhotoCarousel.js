@@ -17,11 +17,8 @@ import { usePhotoPager } from './usePhotoPager';
 // Constant, so that a swipe moves nothing below it. It fits two lines at the limited font scale.
 export const CAPTION_BAR_HEIGHT = 56;
 
-/**
- * Swipeable photos for the `hero` of a HeroScreen. `title` replaces a missing caption. A tap calls
- * `onOpen(photoIndex)`.
- */
-export function PhotoCarousel({ photos, title, lang, onOpen }) {
+/** Swipeable photos for the `hero` of a HeroScreen. A tap calls `onOpen(photoIndex)`. */
+export function PhotoCarousel({ photos, fallbackCaption, lang, onOpen }) {
   const { t } = useTranslation();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -74,7 +71,7 @@ export function PhotoCarousel({ photos, title, lang, onOpen }) {
             numberOfLines={2}
             style={styles.caption}
           >
-            {caption || title}
+            {caption || fallbackCaption}
           </AppText>
           <PhotoStepButton direction="previous" {...stepProps} />
           <PhotoStepButton direction="next" {...stepProps} />
@@ -86,7 +83,7 @@ export function PhotoCarousel({ photos, title, lang, onOpen }) {
 
 PhotoCarousel.propTypes = {
   photos: PropTypes.arrayOf(photoPropType).isRequired,
-  title: PropTypes.string.isRequired,
+  fallbackCaption: PropTypes.string.isRequired,
   lang: PropTypes.string.isRequired,
   onOpen: PropTypes.func.isRequired,
 };

@@ -43,7 +43,7 @@ export function usePhotoZoom({ uri, aspectRatio, viewport: { width, height }, on
   useAnimatedReaction(
     () => scale.get() > ZOOMED_MIN_SCALE,
     (isNowZoomed, wasZoomed) => {
-      if (wasZoomed !== null && isNowZoomed !== wasZoomed) scheduleOnRN(setIsZoomed, isNowZoomed);
+      if (isNowZoomed !== wasZoomed) scheduleOnRN(setIsZoomed, isNowZoomed);
     },
   );
 

@@ -35,22 +35,23 @@ function CurrentCue({ tour, station, lineCount }) {
 
 CurrentCue.propTypes = { ...tourStationPropTypes, lineCount: PropTypes.number };
 
-/** Lays CurrentCue over an invisible stack of every cue, so the height is always the longest's. */
+/** Lays CurrentCue over an invisible row of every cue, so the height is always the longest's. */
 function CueViewport({ tour, station }) {
-  const [stackHeight, setStackHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
   const [lineHeight, setLineHeight] = useState(0);
-  const lineCount = lineHeight > 0 ? Math.round(stackHeight / lineHeight) : undefined;
+  const lineCount = lineHeight > 0 ? Math.round(viewportHeight / lineHeight) : undefined;
   return (
     <View
       style={styles.viewport}
-      onLayout={({ nativeEvent }) => setStackHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
-      <View aria-hidden style={styles.stack}>
+      <View aria-hidden style={styles.hiddenRow}>
         {station.transcript.map(({ text }, index) => (
-          <AppText key={index} variant="bodyStrong" lang={tour.lang} style={styles.stackedCue}>
+          <AppText key={index} variant="bodyStrong" lang={tour.lang} style={styles.hiddenCue}>
             {text}
           </AppText>
         ))}
+        {/* Measures one line at the system's font scale. */}
         <AppText
           style={styles.cues}
           onLayout={({ nativeEvent }) => setLineHeight(nativeEvent.layout.height)}
@@ -96,7 +97,7 @@ ReadAlongCard.propTypes = { ...tourStationPropTypes, onPress: PropTypes.func.isR
 const styles = StyleSheet.create({
   card: { padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.surfaceMuted },
   viewport: { overflow: 'hidden' },
-  stack: { flexDirection: 'row', opacity: 0 },
-  stackedCue: { width: '100%', marginRight: '-100%' },
+  hiddenRow: { flexDirection: 'row', opacity: 0 },
+  hiddenCue: { width: '100%', flexShrink: 0 },
   cues: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -27,7 +27,13 @@ export function StationPlayer({ tour, station }) {
   return (
     <View style={styles.player}>
       <View>
-        <SeekBar tour={tour} station={station} />
+        {status === 'error' ? (
+          <View style={styles.failure}>
+            <PlaybackFailure tour={tour} station={station} />
+          </View>
+        ) : (
+          <SeekBar tour={tour} station={station} />
+        )}
         <TransportControls tour={tour} station={station} playButtonSize={PLAY_BUTTON_SIZE}>
           {hasText && (
             <IconButton
@@ -39,7 +45,6 @@ export function StationPlayer({ tour, station }) {
           )}
         </TransportControls>
       </View>
-      {status === 'error' && <PlaybackFailure tour={tour} station={station} />}
       {hasText && <ReadAlongCard tour={tour} station={station} onPress={openTranscript} />}
     </View>
   );
@@ -47,4 +52,7 @@ export function StationPlayer({ tour, station }) {
 
 StationPlayer.propTypes = tourStationPropTypes;
 
-const styles = StyleSheet.create({ player: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  player: { gap: spacing.lg },
+  failure: { marginVertical: spacing.md },
+});
