@@ -10,7 +10,7 @@ export const polylinePropType = PropTypes.arrayOf(coordinatePropType);
 export const pointPropType = PropTypes.shape({ x: requiredNumber, y: requiredNumber });
 export const sizePropType = PropTypes.shape({ width: requiredNumber, height: requiredNumber });
 export const sharedValuePropType = PropTypes.shape({ get: PropTypes.func.isRequired });
-export const mapPaddingPropType = PropTypes.shape({ top: requiredNumber, bottom: requiredNumber });
+const mapPaddingPropType = PropTypes.shape({ top: requiredNumber, bottom: requiredNumber });
 
 export const projectionPropType = PropTypes.shape({
   width: requiredNumber,

@@ -4,9 +4,9 @@ import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { isPlaybackActive, isStationInPlayer } from '../../domain/playback';
 import { useServices } from '../../hooks/useServices';
-import { usePlaybackStore, useTourStore } from '../../hooks/useStores';
+import { useStationStatus } from '../../hooks/useStationPlayback';
+import { useTourStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { formatTimecode } from '../../utils/formatTimecode';
@@ -47,9 +47,7 @@ export function StationPreview({ tour, station, onLayout, onClose }) {
   const navigation = useNavigation();
   const { playback } = useServices();
   const photoHeight = (useSafeAreaFrame().height - RESERVED_HEIGHT) * PHOTO_HEIGHT_FRACTION;
-  const isPlaying = usePlaybackStore(
-    (state) => isPlaybackActive(state) && isStationInPlayer(state, station),
-  );
+  const { isActive: isPlaying } = useStationStatus(station);
 
   // Android's back button closes the preview instead of ending the tour.
   usePreventRemove(true, onClose);
