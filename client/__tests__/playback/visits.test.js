@@ -95,6 +95,15 @@ describe('the visited flag', () => {
     expect(getStationVisit(app, 'castillo').visited).toBe(false);
   });
 
+  it('stays cleared by the visitor while playback continues', async () => {
+    const app = await launchWithCastilloAt(85);
+    app.services.visits.markUnvisited(SITE_ID, 'castillo');
+
+    app.adapters.audio.advancePlayback(5);
+
+    expect(getStationVisit(app, 'castillo').visited).toBe(false);
+  });
+
   it('survives deleting the pack', async () => {
     const app = await launchWithCastilloAt(85);
 

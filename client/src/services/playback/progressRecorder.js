@@ -4,6 +4,9 @@ const SAVE_INTERVAL_SEC = 5;
 
 const isRecordable = ({ station, mode }) => station !== null && mode !== 'sample';
 
+const isPlayingPastThreshold = ({ status, station, positionSec }) =>
+  status === 'playing' && isPastVisitedThreshold(station, positionSec);
+
 /**
  * Creates the observer that turns playback into saved positions and visited flags.
  * Playback events drive it, because Android suspends JavaScript timers while the screen is locked.
@@ -25,10 +28,13 @@ export function createProgressRecorder({ adapters: { appState }, stores, visitRe
     }
   }
 
-  function recordProgress(playbackState) {
-    const { status, station, positionSec } = playbackState;
+  function recordProgress(playbackState, previousState) {
+    const { status } = playbackState;
     if (status === 'playing') {
-      if (isPastVisitedThreshold(station, positionSec)) markVisitedOnce(playbackState);
+      // Only the crossing marks the station, so that the visitor can undo the mark.
+      if (isPlayingPastThreshold(playbackState) && !isPlayingPastThreshold(previousState)) {
+        markVisitedOnce(playbackState);
+      }
       if (getUnsavedDurationSec(playbackState) >= SAVE_INTERVAL_SEC) {
         visitRecorder.savePlayback(playbackState);
       }
@@ -45,7 +51,7 @@ export function createProgressRecorder({ adapters: { appState }, stores, visitRe
   stores.playback.subscribe((state, previousState) => {
     const hasTrackChanged = state.station !== previousState.station || !isRecordable(state);
     if (hasTrackChanged) saveChangedPosition(previousState);
-    if (isRecordable(state)) recordProgress(state);
+    if (isRecordable(state)) recordProgress(state, previousState);
   });
 
   appState.subscribe((isForeground) => {
