@@ -58,7 +58,12 @@ export function RootNavigator() {
               options={{ gestureEnabled: false }}
             />
             <Stack.Screen name="StationList" component={StationListScreen} />
-            <Stack.Screen name="StationDetail" component={StationDetailScreen} />
+            {/* The full-screen back swipe of iOS 26 would compete with the carousel and slider. */}
+            <Stack.Screen
+              name="StationDetail"
+              component={StationDetailScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="Transcript" component={TranscriptScreen} />
             <Stack.Screen
               name="PhotoViewer"
