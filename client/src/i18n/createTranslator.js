@@ -1,12 +1,8 @@
 import { I18n, useMakePlural as createPluralizer } from 'i18n-js';
 
 import { DEFAULT_LANGUAGE } from './languages';
-import en from './locales/en.json';
-import enStations from './locales/en.stations.json';
-import enTourMap from './locales/en.tourMap.json';
 import { PLURAL_RULES } from './pluralRules';
-
-export const TRANSLATIONS = { en: { ...en, ...enStations, ...enTourMap } };
+import { TRANSLATIONS } from './translations';
 
 const i18n = new I18n(TRANSLATIONS, { defaultLocale: DEFAULT_LANGUAGE, enableFallback: true });
 

@@ -27,7 +27,7 @@ function PreviewTitle({ tour, station }) {
   const details = [
     t('player.stationNumber', { number: station.order }),
     formatTimecode(station.durationSec),
-    distance && t('tourMap.preview.distance', { distance }),
+    distance && t('stationList.distance', { distance }),
   ];
   return (
     <TitleBlock

@@ -34,7 +34,7 @@ function MissedStationRow({ tour, station }) {
       <IconButton
         icon="play"
         variant="tinted"
-        label={t('tourMap.summary.play', { title: station.title })}
+        label={t('stationList.play', { title: station.title })}
         onPress={() => playback.playStation(tour, station)}
       />
     </View>
