@@ -63,7 +63,9 @@ describe.each([
 describe('a newer version, published while files are downloading', () => {
   it('is installed without a retry when an unfetched file is gone', async () => {
     const { releaseFiles, completion } = await harness.downloadFraction(0.4);
-    harness.host.publishPack(SITE_ID, 'en', { editTour: (tour) => tour.credits.push('New') });
+    harness.host.publishPack(SITE_ID, 'en', {
+      editContents: (contents) => contents.set('audio/south-gate.m4a', createContent('new')),
+    });
 
     releaseFiles();
     await completion;

@@ -4,6 +4,7 @@ import { computeRequiredBytes, sumSizeBytes } from '../../domain/transferRules';
 import { throwIfAborted } from './abortSignals';
 import { DownloadError } from './DownloadError';
 import { createFileTransfer } from './fileTransfer';
+import { interleaveBySize } from './interleaveBySize';
 import { createProgressTracker } from './progressTracker';
 
 // iOS opens 4 connections per host and OkHttp 5. A further request would wait in the native queue
@@ -54,7 +55,8 @@ async function downloadFiles({ files, fileTransfer, progress, signal }) {
     }
   }
 
-  await Promise.all(files.map((file) => limit(downloadFile, file)));
+  const orderedFiles = interleaveBySize(files, MAX_PARALLEL_DOWNLOADS);
+  await Promise.all(orderedFiles.map((file) => limit(downloadFile, file)));
   if (firstError) throw firstError;
 }
 
