@@ -68,7 +68,7 @@ PlanRoute.propTypes = {
 };
 
 /** The thin line from the selected pin to its landmark. */
-export function PlanLeaderLine({ projection, coordinates }) {
+export const PlanLeaderLine = memo(function PlanLeaderLine({ projection, coordinates }) {
   const points = projectPolyline(projection, coordinates);
   return (
     <>
@@ -76,7 +76,7 @@ export function PlanLeaderLine({ projection, coordinates }) {
       <Dots points={points.slice(1)} />
     </>
   );
-}
+});
 
 PlanLeaderLine.propTypes = {
   projection: projectionPropType.isRequired,
