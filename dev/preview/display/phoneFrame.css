@@ -19,6 +19,11 @@ body * {
   scrollbar-width: none;
 }
 
+/* Unlike a phone, a browser scrolls an overflow: hidden view to reveal a focused or clicked pin. */
+body [data-testid='plan-map'] {
+  overflow: clip;
+}
+
 /* react-native-safe-area-context reads the insets from this element's padding. */
 body > div[style*='safe-area-inset-top'] {
   padding-top: var(--inset-top) !important;
