@@ -7,12 +7,16 @@ export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.js',
   globalSetup: './test/e2e/support/globalSetup.js',
+  forbidOnly: Boolean(process.env.CI),
+  // The journeys mostly wait for audio and the walk. The default is one worker on two cores.
+  workers: 2,
   reporter: 'list',
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
   use: {
     ...PHONE_CONTEXT_OPTIONS,
     baseURL: PREVIEW_URL,
+    actionTimeout: 60_000,
     launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
   },

@@ -1,6 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { createDevServer } from '../../../dev/server/createDevServer';
+import { readTulumStations } from './content';
+import { createAppDriver } from './createAppDriver';
 
 const METRO_RELOAD_SOCKET_PATTERN = /\/(hot|message)$/;
 
@@ -13,9 +15,12 @@ function isServerRequestFailure(message, server) {
 }
 
 export const test = baseTest.extend({
+  /** The built content that `server` hosts. */
+  distDirectory: process.env.E2E_DIST_DIRECTORY,
+
   /** This test's own development server: its controls, its URLs, `block()` and `unblock()`. */
-  async server({ context }, provide) {
-    const server = createDevServer({ distDirectory: process.env.E2E_DIST_DIRECTORY });
+  async server({ context, distDirectory }, provide) {
+    const server = createDevServer({ distDirectory });
     const address = await server.listen();
     const urlPattern = `${address.baseUrl}/**`;
     await provide({
@@ -63,6 +68,16 @@ export const test = baseTest.extend({
         { get: (_target, name) => (name === 'then' ? undefined : createRemoteMethod(name)) },
       ),
     );
+  },
+
+  /** The locators and steps that the journeys share. */
+  async app({ page, server, openApp, devControls }, provide) {
+    await provide(createAppDriver({ page, server, openApp, devControls }));
+  },
+
+  /** Tulum's English stations, in order. */
+  async stations({ distDirectory }, provide) {
+    await provide(readTulumStations(distDirectory, 'en'));
   },
 });
 

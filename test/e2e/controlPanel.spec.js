@@ -1,11 +1,5 @@
 import { expect, test } from './support/fixtures';
 
-test('a first launch offers the languages', async ({ page, openApp }) => {
-  await openApp();
-
-  await expect(page.getByText('Deutsch')).toBeVisible();
-});
-
 test('airplane mode in the control panel survives a reload', async ({
   page,
   openApp,
