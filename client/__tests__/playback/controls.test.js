@@ -1,3 +1,4 @@
+import { deferMethod } from '../../../test/support/deferMethod';
 import {
   finishNarration,
   flushPromises,
@@ -87,6 +88,22 @@ describe('manual play', () => {
 
     expect(app.adapters.audio.getStatus().positionSec).toBe(expectedSec);
   });
+
+  it.each(['loadTrack', 'seekTo', 'play'])(
+    'applies a seek made during audio.%s',
+    async (methodName) => {
+      const app = await launchWithPack();
+      const releaseCalls = deferMethod(app.adapters.audio, methodName);
+      playStation(app, 'castillo');
+      await flushPromises();
+
+      app.services.playback.seekStation(getTulumTour(app), getStation(app, 'castillo'), 40);
+      releaseCalls();
+      await flushPromises();
+
+      expect(app.adapters.audio.getStatus()).toMatchObject({ isPlaying: true, positionSec: 40 });
+    },
+  );
 
   it('applies the saved rate after a relaunch', async () => {
     const app = await launchWithPack();

@@ -49,6 +49,16 @@ export function createPlaybackTransport({ audio, playbackStore, onFinish }) {
     return audio.play();
   }
 
+  /** Repeats the seek when the visitor has moved the position again while it was in progress. */
+  async function seekToStorePosition(station) {
+    const { positionSec } = playbackStore.getState();
+    await audio.seekTo(positionSec);
+    const state = playbackStore.getState();
+    if (state.station === station && state.positionSec !== positionSec) {
+      await seekToStorePosition(station);
+    }
+  }
+
   /** Loads a narration, awaits `playCue` if given, then plays from `positionSec`. */
   function startNarration({ tour, station, positionSec, mode, playCue }) {
     isTrackLoaded = false;
@@ -57,8 +67,7 @@ export function createPlaybackTransport({ audio, playbackStore, onFinish }) {
       () =>
         audio.loadTrack({ uri: station.audioUri, metadata: getTrackMetadata({ tour, station }) }),
       () => playCue?.(),
-      // Read from the store, because the visitor may seek while the track loads.
-      () => audio.seekTo(playbackStore.getState().positionSec),
+      () => seekToStorePosition(station),
       playLoadedTrack,
     ]);
   }
@@ -75,11 +84,14 @@ export function createPlaybackTransport({ audio, playbackStore, onFinish }) {
     playbackStore.setState({ status: 'paused' });
   }
 
-  async function seekNarration(requestedSec) {
+  function seekNarration(requestedSec) {
     const { station, status } = playbackStore.getState();
     const positionSec = clampPositionSec(station, requestedSec);
     playbackStore.setState({ positionSec });
-    if (isTrackLoaded && status !== 'ended') await runRequest([() => audio.seekTo(positionSec)]);
+    if (isTrackLoaded && status !== 'ended') {
+      // After a failure, the next status event restores the true position.
+      audio.seekTo(positionSec).catch((error) => console.warn('audio.seekTo failed', error));
+    }
   }
 
   function unloadNarration() {
