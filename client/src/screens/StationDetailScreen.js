@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { HeroScreen } from '../components/common/HeroScreen';
 import { TitleBlock } from '../components/common/TitleBlock';
 import { UnavailableSite } from '../components/common/UnavailableSite';
-import { CAPTION_BAR_HEIGHT, PhotoCarousel } from '../components/photos/PhotoCarousel';
+import { PhotoCarousel } from '../components/photos/PhotoCarousel';
 import { AdjacentStationButtons } from '../components/stationDetail/AdjacentStationButtons';
 import { PlayPauseButton } from '../components/stationDetail/PlayPauseButton';
 import { StationFooter } from '../components/stationDetail/StationFooter';
@@ -44,7 +44,6 @@ export function StationDetailScreen() {
             onOpen={openPhoto}
           />
         }
-        heroExtraHeight={CAPTION_BAR_HEIGHT / 2}
         headerAction={<PlayPauseButton tour={tour} station={station} size={sizes.touchTarget} />}
       >
         <View style={styles.summary}>

@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FontScaleLimit } from '../components/common/AppText';
 import { tourPropType } from '../components/common/propTypes';
 import { Screen } from '../components/common/Screen';
+import { StatusBarScrim } from '../components/common/StatusBarScrim';
 import { UnavailableSite } from '../components/common/UnavailableSite';
 import { ArrivalToast } from '../components/tourMap/ArrivalToast';
 import { CameraButtons } from '../components/tourMap/CameraButtons';
 import { MapBanners } from '../components/tourMap/MapBanners';
 import { MapSurface } from '../components/tourMap/MapSurface';
 import { StationPreview } from '../components/tourMap/StationPreview';
-import { StatusBarScrim } from '../components/tourMap/StatusBarScrim';
 import { TopBar } from '../components/tourMap/TopBar';
 import { TourGuidance } from '../components/tourMap/TourGuidance';
 import { TourPlayer } from '../components/tourMap/TourPlayer';
@@ -23,7 +23,7 @@ import { useHeading } from '../hooks/useHeading';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useTour } from '../hooks/useTour';
 import { styles } from '../styles/tourMapStyles';
-import { spacing } from '../theme';
+import { colors, spacing } from '../theme';
 
 function useLayoutHeight() {
   const [height, setHeight] = useState(0);
@@ -62,7 +62,7 @@ function TourMap({ tour }) {
         mapPadding={mapPadding}
         onSelectStation={setSelectedStationId}
       />
-      <StatusBarScrim />
+      <StatusBarScrim color={colors.surface} />
       <FontScaleLimit>
         <View style={[styles.bottomOverlay, visibilityStyle]}>
           <CameraButtons tour={tour} camera={camera} />

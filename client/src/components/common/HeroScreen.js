@@ -10,29 +10,26 @@ import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { StatusBarScrim } from './StatusBarScrim';
 
-const HERO_HEIGHT_FRACTION = 0.38;
+const HERO_HEIGHT_FRACTION = 0.36;
+
+/** Returns the height of a HeroScreen's picture. A hero with a caption under it is taller. */
+export function useHeroImageHeight() {
+  return Math.round(useSafeAreaFrame().height * HERO_HEIGHT_FRACTION);
+}
 
 /**
  * A scrolling screen headed by a picture, with a fixed `footer`. The body's rounded corners
  * overlap the bottom of `hero` by `radii.card`. A title bar, ending in `headerAction`, replaces
  * the picture once it is scrolled away.
  */
-export function HeroScreen({
-  title,
-  titleLang,
-  hero,
-  heroExtraHeight = 0,
-  headerAction,
-  footer,
-  children,
-}) {
+export function HeroScreen({ title, titleLang, hero, headerAction, footer, children }) {
   const insets = useSafeAreaInsets();
-  const heroHeight = Math.round(useSafeAreaFrame().height * HERO_HEIGHT_FRACTION) + heroExtraHeight;
+  const imageHeight = useHeroImageHeight();
   const [isHeroVisible, setIsHeroVisible] = useState(true);
 
   function handleScroll({ nativeEvent }) {
     const headerHeight = insets.top + sizes.touchTarget + 2 * spacing.md;
-    setIsHeroVisible(nativeEvent.contentOffset.y < heroHeight - radii.card - headerHeight);
+    setIsHeroVisible(nativeEvent.contentOffset.y < imageHeight - radii.card - headerHeight);
   }
 
   return (
@@ -53,10 +50,10 @@ export function HeroScreen({
         </View>
       )}
       <ScrollView bounces={false} scrollEventThrottle={32} onScroll={handleScroll}>
-        <View style={{ height: heroHeight }}>{hero}</View>
+        <View style={{ minHeight: imageHeight }}>{hero}</View>
         <View style={styles.body}>{children}</View>
       </ScrollView>
-      {isHeroVisible && <StatusBarScrim />}
+      {isHeroVisible && <StatusBarScrim color={colors.text} />}
       {footer}
     </Screen>
   );
@@ -66,7 +63,6 @@ HeroScreen.propTypes = {
   title: PropTypes.string.isRequired,
   titleLang: PropTypes.string,
   hero: PropTypes.node.isRequired,
-  heroExtraHeight: PropTypes.number,
   headerAction: PropTypes.node,
   footer: PropTypes.node,
   children: PropTypes.node,

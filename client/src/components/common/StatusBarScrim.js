@@ -1,12 +1,20 @@
+import PropTypes from 'prop-types';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
-/** Darkens a picture behind a light status bar, for a contrast of 3:1 even over white. */
-export function StatusBarScrim() {
+const GRADIENT_STOPS = [
+  { offset: 0, opacity: 0.56 },
+  { offset: 0.45, opacity: 0.48 },
+  { offset: 0.8, opacity: 0.12 },
+  { offset: 1, opacity: 0 },
+];
+
+/** A gradient of `color` that keeps the status bar legible over a picture or the map. */
+export function StatusBarScrim({ color }) {
   const gradientId = useId();
   const insets = useSafeAreaInsets();
   return (
@@ -14,10 +22,9 @@ export function StatusBarScrim() {
       <Svg width="100%" height={insets.top + spacing.xl}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.text} stopOpacity={0.56} />
-            <Stop offset={0.45} stopColor={colors.text} stopOpacity={0.48} />
-            <Stop offset={0.8} stopColor={colors.text} stopOpacity={0.12} />
-            <Stop offset={1} stopColor={colors.text} stopOpacity={0} />
+            {GRADIENT_STOPS.map(({ offset, opacity }) => (
+              <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
+            ))}
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -25,6 +32,8 @@ export function StatusBarScrim() {
     </View>
   );
 }
+
+StatusBarScrim.propTypes = { color: PropTypes.string.isRequired };
 
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },

@@ -22,7 +22,7 @@ export function PhotoBadge({ label, style, ...textProps }) {
 PhotoBadge.propTypes = { label: PropTypes.string.isRequired, style: stylePropType };
 
 /** The kind of the current photo and, when there are several, its number. */
-export function PhotoKindBadge({ photos, photoIndex }) {
+export function PhotoKindBadge({ photos, photoIndex, style }) {
   const { t } = useTranslation();
   const { kind } = photos[photoIndex];
   const number = photoIndex + 1;
@@ -33,7 +33,7 @@ export function PhotoKindBadge({ photos, photoIndex }) {
     <PhotoBadge
       label={formatLabel(`${number} / ${total}`)}
       aria-label={formatLabel(t('photos.position', { number, total }))}
-      style={styles.kindBadge}
+      style={style}
     />
   );
 }
@@ -41,6 +41,7 @@ export function PhotoKindBadge({ photos, photoIndex }) {
 PhotoKindBadge.propTypes = {
   photos: PropTypes.arrayOf(photoPropType).isRequired,
   photoIndex: PropTypes.number.isRequired,
+  style: stylePropType,
 };
 
 const styles = StyleSheet.create({
@@ -50,5 +51,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.imageOverlay,
   },
-  kindBadge: { marginLeft: 'auto' },
 });

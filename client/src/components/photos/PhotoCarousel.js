@@ -5,8 +5,9 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../../hooks/useTranslation';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { AppText, FontScaleLimit } from '../common/AppText';
+import { useHeroImageHeight } from '../common/HeroScreen';
 import { IconButton } from '../common/IconButton';
 import { Photo } from '../common/Photo';
 import { PhotoBadge, PhotoKindBadge } from './PhotoBadge';
@@ -14,21 +15,18 @@ import { PhotoStepButton } from './PhotoStepButton';
 import { photoPropType } from './propTypes';
 import { usePhotoPager } from './usePhotoPager';
 
-// Constant, so that a swipe moves nothing below it. It fits two lines at the limited font scale.
-export const CAPTION_BAR_HEIGHT = 56;
-
 /** Swipeable photos for the `hero` of a HeroScreen. A tap calls `onOpen(photoIndex)`. */
 export function PhotoCarousel({ photos, fallbackCaption, lang, onOpen }) {
   const { t } = useTranslation();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const imageHeight = useHeroImageHeight() - radii.card;
   const { photoIndex, showPhoto, swipeGesture, stripStyle } = usePhotoPager({
     photoCount: photos.length,
     initialIndex: 0,
     pageWidth: frame.width,
   });
-  const { caption, credit } = photos[photoIndex];
-  const stepProps = { photos, photoIndex, variant: 'tinted', onSelect: showPhoto };
+  const stepProps = { photos, photoIndex, onSelect: showPhoto };
   const openPhoto = () => onOpen(photoIndex);
   const gesture = Gesture.Race(
     // The left margin is left to the iOS back swipe.
@@ -40,41 +38,49 @@ export function PhotoCarousel({ photos, fallbackCaption, lang, onOpen }) {
       .withTestId('carousel-tap'),
   );
 
+  // The strip is as tall as its longest caption, so a swipe moves nothing below it.
+  const renderPage = ({ uri, caption }, index) => (
+    <View key={index} aria-hidden={index !== photoIndex} style={{ width: frame.width }}>
+      <Photo uri={uri} style={{ height: imageHeight }} />
+      <AppText variant="caption" lang={lang} color={colors.textSecondary} style={styles.caption}>
+        {caption || fallbackCaption}
+      </AppText>
+    </View>
+  );
+
   return (
     <View style={styles.carousel}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View style={styles.viewport}>
-          <Animated.View style={[styles.strip, stripStyle]}>
-            {photos.map(({ uri }, index) => (
-              <Photo key={index} uri={uri} style={{ width: frame.width }} />
-            ))}
-          </Animated.View>
-        </View>
-      </GestureDetector>
-      <IconButton
-        icon="expand"
-        variant="floating"
-        label={t('photos.open')}
-        style={[styles.openButton, { top: insets.top + spacing.md }]}
-        onPress={openPhoto}
-      />
       <FontScaleLimit>
-        <View style={styles.badges}>
-          <PhotoBadge label={credit} lang={lang} style={styles.creditBadge} />
-          <PhotoKindBadge photos={photos} photoIndex={photoIndex} />
-        </View>
-        <View style={styles.captionBar}>
-          <AppText
-            variant="caption"
-            lang={lang}
-            color={colors.textSecondary}
-            numberOfLines={2}
-            style={styles.caption}
-          >
-            {caption || fallbackCaption}
-          </AppText>
-          <PhotoStepButton direction="previous" {...stepProps} />
-          <PhotoStepButton direction="next" {...stepProps} />
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View collapsable={false}>
+            <Animated.View style={[styles.strip, stripStyle]}>
+              {photos.map(renderPage)}
+            </Animated.View>
+          </View>
+        </GestureDetector>
+        <View
+          style={[styles.overlay, { height: imageHeight, paddingTop: insets.top + spacing.md }]}
+        >
+          <IconButton
+            icon="expand"
+            variant="floating"
+            label={t('photos.open')}
+            style={styles.openButton}
+            onPress={openPhoto}
+          />
+          <View style={styles.controls}>
+            <PhotoBadge label={photos[photoIndex].credit} lang={lang} style={styles.creditBadge} />
+            <View style={styles.pager}>
+              <View style={styles.pagerBackground} />
+              <PhotoStepButton direction="previous" {...stepProps} />
+              <PhotoKindBadge
+                photos={photos}
+                photoIndex={photoIndex}
+                style={[styles.pagerLabel, photos.length > 1 && styles.labelBetweenButtons]}
+              />
+              <PhotoStepButton direction="next" {...stepProps} />
+            </View>
+          </View>
         </View>
       </FontScaleLimit>
     </View>
@@ -89,30 +95,45 @@ PhotoCarousel.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  carousel: { flex: 1, overflow: 'hidden', backgroundColor: colors.text },
-  viewport: { flex: 1, marginBottom: -radii.card },
-  strip: { flex: 1, alignSelf: 'flex-start', flexDirection: 'row', pointerEvents: 'none' },
-  openButton: { position: 'absolute', right: spacing.screen },
-  badges: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    bottom: CAPTION_BAR_HEIGHT + radii.card + spacing.sm,
-    flexDirection: 'row',
-    gap: spacing.sm,
-    pointerEvents: 'none',
+  carousel: { overflow: 'hidden', paddingBottom: radii.card, backgroundColor: colors.surfaceMuted },
+  strip: { alignSelf: 'flex-start', flexDirection: 'row', pointerEvents: 'none' },
+  caption: {
+    marginVertical: 'auto',
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
   },
-  creditBadge: { flexShrink: 1 },
-  captionBar: {
-    height: CAPTION_BAR_HEIGHT + radii.card,
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  openButton: { alignSelf: 'flex-end', marginRight: spacing.screen },
+  controls: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingBottom: radii.card,
-    paddingLeft: spacing.screen,
-    paddingRight: spacing.xs,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-    backgroundColor: colors.surfaceMuted,
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    pointerEvents: 'box-none',
   },
-  caption: { flex: 1 },
+  creditBadge: { flexShrink: 1, pointerEvents: 'none' },
+  pager: {
+    height: sizes.touchTarget,
+    marginLeft: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  // Lower than the buttons' touch targets, so that it hides less of the picture.
+  pagerBackground: {
+    position: 'absolute',
+    top: spacing.sm,
+    bottom: spacing.sm,
+    left: 0,
+    right: 0,
+    borderRadius: radii.pill,
+    backgroundColor: colors.imageOverlay,
+  },
+  pagerLabel: { backgroundColor: 'transparent', pointerEvents: 'none' },
+  labelBetweenButtons: { marginHorizontal: -spacing.lg },
 });

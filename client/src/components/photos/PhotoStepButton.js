@@ -11,7 +11,7 @@ const DIRECTIONS = {
 };
 
 /** The alternative to a swipe. Renders nothing for a single photo. */
-export function PhotoStepButton({ direction, photos, photoIndex, variant, onSelect }) {
+export function PhotoStepButton({ direction, photos, photoIndex, onSelect }) {
   const { t } = useTranslation();
   if (photos.length === 1) return null;
 
@@ -28,10 +28,10 @@ export function PhotoStepButton({ direction, photos, photoIndex, variant, onSele
   return (
     <IconButton
       icon={icon}
-      variant={variant}
+      variant="plain"
       label={t(`photos.${direction}`)}
       disabled={isDisabled}
-      style={[styles.button, isDisabled && styles.disabledButton]}
+      style={[isDisabled && styles.disabledButton]}
       onPress={selectPhoto}
     />
   );
@@ -41,11 +41,9 @@ PhotoStepButton.propTypes = {
   direction: PropTypes.oneOf(Object.keys(DIRECTIONS)).isRequired,
   photos: PropTypes.arrayOf(photoPropType).isRequired,
   photoIndex: PropTypes.number.isRequired,
-  variant: PropTypes.string.isRequired,
   onSelect: PropTypes.func.isRequired,
 };
 
 const styles = StyleSheet.create({
-  button: { backgroundColor: 'transparent' },
   disabledButton: { opacity: 0.3 },
 });

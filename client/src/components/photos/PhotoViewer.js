@@ -43,7 +43,7 @@ export function PhotoViewer({ photos, initialIndex, lang }) {
     zoomGesture,
     swipeGesture.enabled(!isZoomed).withTestId('viewer-swipe'),
   );
-  const stepProps = { photos, photoIndex, variant: 'plain', onSelect: showPhoto };
+  const stepProps = { photos, photoIndex, onSelect: showPhoto };
 
   function handleLoad(uri, { width, height }) {
     setAspectRatiosByUri((aspectRatios) => ({ ...aspectRatios, [uri]: width / height }));
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     right: spacing.screen,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
