@@ -5,7 +5,7 @@
 //     <packVersion>-<manifest md5>/   A pack directory
 //       manifest.json                 Written first
 //       files/<path>                  Verified files only
-//       installed.json                Written last: a copy of the installed pack's record
+//       installed.json                The marker, written last: a copy of the pack's record
 
 export const PACKS_ROOT = 'packs';
 

@@ -17,6 +17,10 @@ const StoredManifestSchema = v.object({
   files: v.array(v.object({ path: v.string(), url: v.string(), sizeBytes: v.number() })),
 });
 
+// The version of the layout in packPaths.js, recorded in each pack's marker.
+const LAYOUT_VERSION = 1;
+const MarkerSchema = v.object({ version: v.literal(LAYOUT_VERSION), pack: InstalledPackSchema });
+
 /** Creates the reader and writer of pack directories. packPaths.js shows their layout. */
 export function createPackStorage(fileSystem) {
   let temporaryFileCount = 0;
@@ -40,10 +44,15 @@ export function createPackStorage(fileSystem) {
   const readManifest = (directory) =>
     readMetadata(getManifestPath(directory), StoredManifestSchema);
 
-  const readMarker = (directory) => readMetadata(getMarkerPath(directory), InstalledPackSchema);
+  async function readMarker(directory) {
+    const marker = await readMetadata(getMarkerPath(directory), MarkerSchema);
+    return marker?.pack ?? null;
+  }
 
-  const writeMarker = (pack) =>
-    fileSystem.writeText(getMarkerPath(pack.directory), JSON.stringify(pack));
+  function writeMarker(pack) {
+    const marker = { version: LAYOUT_VERSION, pack };
+    return fileSystem.writeText(getMarkerPath(pack.directory), JSON.stringify(marker));
+  }
 
   /** Returns the directory that belongs to `manifest`, and creates it if it does not exist. */
   async function prepareDirectory({ packKey, packVersion, manifest }) {
