@@ -42,5 +42,5 @@ facts:
   - Der Tempel, Struktur 5, steht etwa 12 Meter nördlich des Castillo.
 captions:
   descending-god-temple-today.webp: Der kleine, schiefe Tempel des Herabsteigenden Gottes steht auf einem hohen Sockel mit schmaler Treppe.
-  descending-god-temple-detail.webp: In der Nische über der Tür stürzt eine Stuckfigur kopfüber herab, die Beine nach oben gespreizt.
+  descending-god-temple-detail.webp: Künstlerische Darstellung der Stuckfigur, die in ihrer Nische kopfüber herabstürzt, die Beine nach oben gespreizt.
   descending-god-temple-reconstruction.webp: Künstlerische Darstellung des Tempels des Herabsteigenden Gottes um 1450, verputzt und bemalt.

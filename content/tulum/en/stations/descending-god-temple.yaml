@@ -41,5 +41,5 @@ facts:
   - The temple, Structure 5, stands about 12 metres north of the Castillo.
 captions:
   descending-god-temple-today.webp: The small, leaning Temple of the Descending God stands on a tall base with a narrow stair.
-  descending-god-temple-detail.webp: A stucco figure dives head first in the niche above the doorway, with its legs spread above it.
+  descending-god-temple-detail.webp: An artist’s impression of the stucco figure diving head first in its niche, with its legs spread above it.
   descending-god-temple-reconstruction.webp: An artist’s impression of the Temple of the Descending God, plastered and painted, in about 1450.

@@ -42,5 +42,5 @@ facts:
   - El templo, la Estructura 5, está unos 12 metros al norte del Castillo.
 captions:
   descending-god-temple-today.webp: El pequeño e inclinado Templo del Dios Descendente se alza sobre un basamento alto con una escalera angosta.
-  descending-god-temple-detail.webp: Una figura de estuco se lanza de cabeza en el nicho sobre la puerta, con las piernas abiertas en lo alto.
+  descending-god-temple-detail.webp: Recreación artística de la figura de estuco que se lanza de cabeza en su nicho, con las piernas abiertas en lo alto.
   descending-god-temple-reconstruction.webp: Recreación artística del Templo del Dios Descendente, estucado y pintado, hacia 1450.

@@ -43,5 +43,5 @@ facts:
   - Le temple, ou structure 5, se trouve à environ 12 mètres au nord du Castillo.
 captions:
   descending-god-temple-today.webp: Le petit temple du Dieu descendant, tout penché, se dresse sur un haut soubassement à l’escalier étroit.
-  descending-god-temple-detail.webp: Dans la niche au-dessus de la porte, un personnage de stuc plonge la tête la première, les jambes écartées vers le haut.
+  descending-god-temple-detail.webp: Vue d’artiste du personnage de stuc qui plonge la tête la première dans sa niche, les jambes écartées vers le haut.
   descending-god-temple-reconstruction.webp: Vue d’artiste du temple du Dieu descendant, enduit et peint, vers 1450.

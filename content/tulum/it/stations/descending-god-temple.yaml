@@ -42,5 +42,5 @@ facts:
   - Il tempio, la Struttura 5, sorge circa 12 metri a nord del Castillo.
 captions:
   descending-god-temple-today.webp: Il Tempio del Dio Discendente, piccolo e inclinato, sorge su un alto basamento con una scala stretta.
-  descending-god-temple-detail.webp: Una figura di stucco si tuffa a testa in giù nella nicchia sopra la porta, con le gambe divaricate in alto.
+  descending-god-temple-detail.webp: Ricostruzione artistica della figura di stucco che si tuffa a testa in giù nella sua nicchia, con le gambe divaricate in alto.
   descending-god-temple-reconstruction.webp: Ricostruzione artistica del Tempio del Dio Discendente, intonacato e dipinto, intorno al 1450.

@@ -32,5 +32,5 @@ facts:
   - この神殿は「建造物5」で、エル・カスティージョの約12メートル北にあります。
 captions:
   descending-god-temple-today.webp: 狭い階段のある高い土台に立つ、小さく傾いた降臨する神の神殿。
-  descending-god-temple-detail.webp: 戸口の上のくぼみで、両脚を上に開き、頭から舞い降りる漆喰の像。
+  descending-god-temple-detail.webp: 戸口の上のくぼみで、両脚を上に開き、頭から舞い降りる漆喰の像の想像図。
   descending-god-temple-reconstruction.webp: 漆喰と彩色が施された、1450年ごろの降臨する神の神殿の想像図。

@@ -41,5 +41,5 @@ facts:
   - Świątynia, czyli Struktura 5, stoi około 12 metrów na północ od El Castillo.
 captions:
   descending-god-temple-today.webp: Mała, pochylona Świątynia Zstępującego Boga stoi na wysokiej podstawie z wąskimi schodami.
-  descending-god-temple-detail.webp: W niszy nad drzwiami stiukowa postać nurkuje głową w dół, z rozłożonymi u góry nogami.
+  descending-god-temple-detail.webp: Wizja artystyczna stiukowej postaci, która nurkuje w niszy głową w dół, z rozłożonymi u góry nogami.
   descending-god-temple-reconstruction.webp: Wizja artystyczna Świątyni Zstępującego Boga, otynkowanej i pomalowanej, około 1450 roku.

@@ -41,5 +41,5 @@ facts:
   - O templo, a Estrutura 5, fica cerca de 12 metros ao norte do Castillo.
 captions:
   descending-god-temple-today.webp: O pequeno e inclinado Templo do Deus Descendente se ergue sobre uma base alta, com uma escada estreita.
-  descending-god-temple-detail.webp: Uma figura de estuque mergulha de cabeça no nicho sobre a porta, com as pernas abertas para o alto.
+  descending-god-temple-detail.webp: Representação artística da figura de estuque que mergulha de cabeça em seu nicho, com as pernas abertas para o alto.
   descending-god-temple-reconstruction.webp: Representação artística do Templo do Deus Descendente, rebocado e pintado, por volta de 1450.

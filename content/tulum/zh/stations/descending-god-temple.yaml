@@ -32,5 +32,5 @@ facts:
   - 这座神庙是5号建筑，位于卡斯蒂略城堡以北约12米处。
 captions:
   descending-god-temple-today.webp: 倾斜的降临神庙小巧玲珑，立在带窄台阶的高基座上。
-  descending-god-temple-detail.webp: 门上方的壁龛里，一尊灰泥像头朝下俯冲，双腿在上方张开。
+  descending-god-temple-detail.webp: 艺术想象图：门上方的壁龛里，一尊灰泥像头朝下俯冲，双腿在上方张开。
   descending-god-temple-reconstruction.webp: 艺术想象图：1450年前后，抹着灰泥、绘有彩画的降临神庙。
