@@ -78,7 +78,7 @@ describe('manual play', () => {
   it.each([
     [-15, 0],
     [40, 40],
-    [115, 99],
+    [115, 98],
   ])('seeks to requestedSec=%i at positionSec=%i', async (requestedSec, expectedSec) => {
     const app = await launchWithPack();
     await playStation(app, 'castillo');

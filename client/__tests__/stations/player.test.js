@@ -44,7 +44,7 @@ describe('buttons', () => {
     ['Forward 15 seconds', 20, 35],
     ['Back 15 seconds', 20, 5],
     ['Back 15 seconds', 10, 0],
-    ['Forward 15 seconds', 95, 99],
+    ['Forward 15 seconds', 95, 98],
   ])('%s seeks from %d s to %d s', async (buttonName, startSec, expectedSec) => {
     const app = await renderPlayingStation();
     await advancePlayback(app, startSec);

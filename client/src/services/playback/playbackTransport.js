@@ -1,5 +1,6 @@
-// A seek to the very end would finish the track even while it is paused.
-const SEEK_END_MARGIN_SEC = 1;
+// A seek to the very end would finish the track even while it is paused. durationSec is rounded up,
+// so the audio ends between 1 and 2 s after this margin.
+const SEEK_END_MARGIN_SEC = 2;
 
 /** Returns `positionSec` limited to the seekable range of `station`. */
 export function clampPositionSec(station, positionSec) {
