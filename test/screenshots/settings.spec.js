@@ -32,7 +32,7 @@ test('language list', async ({ app }) => {
 });
 
 test.describe('with a French pack', () => {
-  test.use({ lang: 'fr' });
+  test.use({ lang: 'fr', locale: 'fr-FR' });
 
   test('change to Japanese', async ({ app, page }) => {
     await app.openInstalledSite();

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 
 import { Screen } from '../components/common/Screen';
@@ -19,6 +19,7 @@ export function FeedbackScreen() {
   const { t } = useTranslation();
   const { feedback } = useServices();
   const { siteId, stationId = null } = useRoute().params ?? {};
+  const scrollViewRef = useRef(null);
   const contentStyle = useScrollContentStyle();
 
   useEffect(() => {
@@ -31,6 +32,7 @@ export function FeedbackScreen() {
       {/* Android is edge-to-edge, so its window does not resize for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" style={styles.form}>
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[contentStyle, styles.fields]}
         >
@@ -38,7 +40,7 @@ export function FeedbackScreen() {
           <CategoryField />
           <SubjectFields />
           <MessageField />
-          <SendControls />
+          <SendControls onOutcomeLayout={() => scrollViewRef.current.scrollToEnd()} />
         </ScrollView>
       </KeyboardAvoidingView>
     </Screen>

@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { colors, radii, spacing } from '../../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -14,10 +15,11 @@ const rowPropTypes = {
 };
 
 function RowContent({ icon, title, subtitle }) {
+  const isTextLarge = useIsTextLarge();
   return (
     <>
-      <Icon name={icon} size={24} />
-      <View style={styles.text}>
+      {!isTextLarge && <Icon name={icon} size={24} />}
+      <View style={isTextLarge ? styles.fullWidthText : styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color={colors.textSecondary}>
           {subtitle}
@@ -75,11 +77,14 @@ const styles = StyleSheet.create({
   },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     backgroundColor: colors.surface,
   },
   text: { flex: 1 },
+  fullWidthText: { width: '100%' },
 });

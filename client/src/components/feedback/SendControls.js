@@ -1,3 +1,4 @@
+import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,7 @@ import { Button } from '../common/Button';
 import { OutcomeBanner } from './OutcomeBanner';
 
 /** The Send button and the outcome of its latest press. */
-export function SendControls() {
+export function SendControls({ onOutcomeLayout }) {
   const { t } = useTranslation();
   const { feedback } = useServices();
   const isTextValid = useFeedbackStore((draft) => findFeedbackError(draft.text) === null);
@@ -33,7 +34,11 @@ export function SendControls() {
 
   return (
     <View style={styles.controls}>
-      {outcome && <OutcomeBanner outcome={outcome} onClear={clearDraft} />}
+      {outcome && (
+        <View onLayout={onOutcomeLayout}>
+          <OutcomeBanner outcome={outcome} onClear={clearDraft} />
+        </View>
+      )}
       <Button
         icon="paper-plane-outline"
         label={t('feedback.send')}
@@ -46,5 +51,7 @@ export function SendControls() {
     </View>
   );
 }
+
+SendControls.propTypes = { onOutcomeLayout: PropTypes.func.isRequired };
 
 const styles = StyleSheet.create({ controls: { gap: spacing.md } });

@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
   // Two columns; an option whose text needs more than half the width takes a whole row.
   cell: { flexGrow: 1, minWidth: '50%', padding: CELL_PADDING },
   option: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.button,

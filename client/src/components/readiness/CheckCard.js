@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useTranslation } from '../../hooks/useTranslation';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -12,6 +13,7 @@ import { TONES } from '../common/tones';
 export function CheckCard({ icon, title, message, hasPassed, children }) {
   const { t } = useTranslation();
   const { color, backgroundColor } = hasPassed ? TONES.success : TONES.primary;
+  const isTextLarge = useIsTextLarge();
   const result = t(hasPassed ? 'readiness.passed' : 'readiness.pending');
   return (
     <Card>
@@ -19,7 +21,7 @@ export function CheckCard({ icon, title, message, hasPassed, children }) {
         accessible
         role="status"
         aria-label={`${title}: ${result}. ${message}`}
-        style={styles.row}
+        style={isTextLarge ? styles.column : styles.row}
       >
         <View style={[styles.badge, { backgroundColor }]}>
           <Icon name={hasPassed ? 'checkmark' : icon} color={color} />
@@ -46,6 +48,7 @@ CheckCard.propTypes = {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.sm },
   badge: {
     width: 40,
     height: 40,
@@ -53,5 +56,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

@@ -35,5 +35,10 @@ SiteFigures.propTypes = { site: sitePropType.isRequired };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figure: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.md },
+  figure: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
 });

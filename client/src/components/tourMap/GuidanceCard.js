@@ -22,14 +22,14 @@ export function GuidanceCard({ tone, icon, overline, title, lang, children, ...p
             color={color}
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={1}
           >
             {overline}
           </AppText>
           <AppText
             variant="bodyStrong"
             lang={lang}
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.title}
           >

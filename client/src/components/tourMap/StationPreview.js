@@ -8,12 +8,12 @@ import { useServices } from '../../hooks/useServices';
 import { useStationStatus } from '../../hooks/useStationPlayback';
 import { useTourStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { formatTimecode } from '../../utils/formatTimecode';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { stationPropType, tourPropType } from '../common/propTypes';
 import { SheetPanel } from '../common/SheetPanel';
-import { TitleBlock } from '../common/TitleBlock';
 
 // The top bar and the preview's text take about this height. The photo and the map share the rest.
 const RESERVED_HEIGHT = 380;
@@ -30,12 +30,14 @@ function PreviewTitle({ tour, station }) {
     distance && t('stationList.distance', { distance }),
   ];
   return (
-    <TitleBlock
-      overline={details.filter(Boolean).join(' · ')}
-      title={station.title}
-      variant="title"
-      lang={tour.lang}
-    />
+    <View>
+      <AppText variant="label" color={colors.primary}>
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+      <AppText role="heading" variant="title" lang={tour.lang}>
+        {station.title}
+      </AppText>
+    </View>
   );
 }
 

@@ -14,7 +14,8 @@ import { IconButton } from '../common/IconButton';
 import { tourPropType } from '../common/propTypes';
 import { Toggle } from '../common/Toggle';
 
-const MIN_WIDTH_FOR_SITE_NAME = 360;
+// A narrower bar has room for the two counts, but not for words.
+const MIN_WIDE_BAR_WIDTH = 360;
 // Four controls share one row, so, as in a native navigation bar, the text does not scale.
 const MAX_FONT_SCALE = 1;
 
@@ -47,14 +48,14 @@ function AutoPlayToggle() {
 export function TopBar({ tour }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasSiteName = useSafeAreaFrame().width >= MIN_WIDTH_FOR_SITE_NAME;
+  const isWide = useSafeAreaFrame().width >= MIN_WIDE_BAR_WIDTH;
   const counts = { visited: useVisitedStations(tour).length, total: tour.stations.length };
   return (
     <View style={styles.bar}>
       <BackButton style={shadows.floating} />
       <View style={styles.summary}>
         <View style={styles.text}>
-          {hasSiteName && (
+          {isWide && (
             <AppText
               role="heading"
               variant="bodyStrong"
@@ -69,11 +70,12 @@ export function TopBar({ tour }) {
           <AppText
             variant="label"
             color={colors.textSecondary}
-            numberOfLines={hasSiteName ? 1 : 2}
+            aria-label={t('sites.visitedCount', counts)}
+            numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {t('sites.visitedCount', counts)}
+            {isWide ? t('sites.visitedCount', counts) : `${counts.visited}/${counts.total}`}
           </AppText>
         </View>
         <AutoPlayToggle />
