@@ -16,6 +16,8 @@ import {
 } from '../../../test/support/renderApp';
 import { createTranslator } from '../../src/i18n/createTranslator';
 
+jest.useFakeTimers();
+
 const FORTY_PERCENT_BYTES = 4_800_000;
 
 const getProgressPercent = () => screen.getByRole('progressbar').props['aria-valuenow'];

@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { launchWithLanguage } from '../../../test/support/launchServices';
 import { getButton, openFeedback, pressButton, renderApp } from '../../../test/support/renderApp';
 
+jest.useFakeTimers();
+
 test('check 11: feedback opens a prefilled composer once it is long enough', async () => {
   const app = await renderApp(await launchWithLanguage());
   await openFeedback();

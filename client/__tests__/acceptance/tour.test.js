@@ -17,6 +17,8 @@ import {
 } from '../../../test/support/renderApp';
 import { computeDestination } from '../../src/utils/bearing';
 
+jest.useFakeTimers();
+
 const CASTILLO_PIN = 'Station 10, El Castillo, not visited';
 const CASTILLO_ROW = /^10 · El Castillo/;
 const CASTILLO_PLAYING = { title: 'El Castillo', isPlaying: true };

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { launchWithLanguage, launchWithPack, SITE_ID } from '../../../test/support/launchServices';
 import { getButton, pressButton, pressTab, renderApp } from '../../../test/support/renderApp';
 
+jest.useFakeTimers();
+
 async function renderDownloads(app) {
   await renderApp(app);
   await pressTab('Downloads');

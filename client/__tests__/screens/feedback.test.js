@@ -9,6 +9,8 @@ import {
   renderApp,
 } from '../../../test/support/renderApp';
 
+jest.useFakeTimers();
+
 const SPECIAL_TEXT = 'Gate & wall: 100% <b>great</b> %{count} $&\n\nSecond line 🦎';
 
 async function renderFeedback(text) {

@@ -3,6 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { launchWithPack, launchWithTour } from '../../../test/support/launchServices';
 import { openTourMap, pressButton, renderApp } from '../../../test/support/renderApp';
 
+jest.useFakeTimers();
+
 afterEach(() => jest.restoreAllMocks());
 
 it('ends tracking when Tour Map leaves the stack', async () => {

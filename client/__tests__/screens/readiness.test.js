@@ -8,6 +8,8 @@ import {
 } from '../../../test/support/launchServices';
 import { openSiteDetail, pressButton, renderApp } from '../../../test/support/renderApp';
 
+jest.useFakeTimers();
+
 const getCheck = (name) => screen.getByRole('status', { name });
 
 async function renderReadiness(app) {

@@ -15,6 +15,8 @@ import {
   renderApp,
 } from '../../../test/support/renderApp';
 
+jest.useFakeTimers();
+
 async function renderSettings(app) {
   await renderApp(app);
   await pressTab('Settings');

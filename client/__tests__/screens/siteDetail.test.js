@@ -12,6 +12,8 @@ import {
   renderApp,
 } from '../../../test/support/renderApp';
 
+jest.useFakeTimers();
+
 async function renderSiteDetail(app) {
   await renderApp(app);
   await openSiteDetail();

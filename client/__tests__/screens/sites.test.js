@@ -15,6 +15,8 @@ import {
 } from '../../../test/support/launchServices';
 import { getButton, pressButton, renderApp } from '../../../test/support/renderApp';
 
+jest.useFakeTimers();
+
 async function renderWithCatalogueFault(fault) {
   const host = createFakePackHost();
   host.addFault(/catalogue\.json$/, fault);

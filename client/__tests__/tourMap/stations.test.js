@@ -30,7 +30,7 @@ describe('a visited station', () => {
 
     await markVisited(app, ['castillo']);
 
-    expect(screen.getByText('1 of 16 visited')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 of 16 visited')).toBeOnTheScreen();
   });
 });
 
