@@ -2,15 +2,15 @@ import { computeDistanceM } from '@sacbe/pack-format';
 
 import { createPlaybackStore } from '../../client/src/stores/playbackStore';
 import { createTourStore } from '../../client/src/stores/tourStore';
-import { offsetCoordinate } from '../../test/support/offsetCoordinate';
+import { computeDestination } from '../../client/src/utils/bearing';
 import { createRouteWalker, createWalkStore } from '../preview/walker/routeWalker';
 
 const HOUR_MS = 3_600_000;
 
 // The route goes north to a corner, east to the temple, and back to the gate the same way.
 const GATE = { id: 'gate', lat: 20.215, lng: -87.43 };
-const CORNER = { id: 'corner', ...offsetCoordinate(GATE, { bearingDeg: 0, distanceM: 100 }) };
-const TEMPLE = { id: 'temple', ...offsetCoordinate(CORNER, { bearingDeg: 90, distanceM: 100 }) };
+const CORNER = { id: 'corner', ...computeDestination(GATE, { bearingDeg: 0, distanceM: 100 }) };
+const TEMPLE = { id: 'temple', ...computeDestination(CORNER, { bearingDeg: 90, distanceM: 100 }) };
 const TOUR = { route: [GATE, CORNER, TEMPLE, CORNER, GATE], stations: [GATE, TEMPLE, CORNER] };
 
 function setUpWalker() {

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 
+import { computeDestination } from '../../client/src/utils/bearing';
 import { PREVIEW_URL } from '../../dev/processes';
-import { offsetCoordinate } from '../support/offsetCoordinate';
 import { expect, test } from './support/fixtures';
 
 const FEEDBACK_TEXT = 'An iguana sat on the sign for this station.';
@@ -41,7 +41,7 @@ function searchStorage(page, text) {
 
 /** A coordinate that triggers `station` but appears nowhere in the pack. */
 const getVisitorCoordinate = (station) =>
-  offsetCoordinate(station, { distanceM: 7, bearingDeg: 45 });
+  computeDestination(station, { distanceM: 7, bearingDeg: 45 });
 
 async function triggerStation(app, station) {
   await app.emitFix(getVisitorCoordinate(station));

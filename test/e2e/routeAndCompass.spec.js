@@ -1,5 +1,5 @@
 import { colors } from '../../client/src/theme';
-import { offsetCoordinate } from '../support/offsetCoordinate';
+import { computeDestination } from '../../client/src/utils/bearing';
 import { convertHexToRgb } from './support/convertHexToRgb';
 import { expect, test } from './support/fixtures';
 
@@ -33,7 +33,7 @@ test('a visitor finds the next station offline', async ({ page, app, devControls
   });
 
   await test.step('the arrow is north-up with no compass reading', async () => {
-    await app.emitFix(offsetCoordinate(stations[0], { distanceM: 60, bearingDeg: 270 }));
+    await app.emitFix(computeDestination(stations[0], { distanceM: 60, bearingDeg: 270 }));
     await expect(nextStationCard).toHaveAccessibleName(/1 · .+ 60\sm east$/);
     await expectArrowRotation(90);
   });

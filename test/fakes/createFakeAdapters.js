@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../client/src/utils/createEmitter';
 import { createFakeAudio } from './fakeAudio';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { createFakeLocation } from './fakeLocation';

@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../client/src/utils/createEmitter';
 
 const TRACK_DURATION_SEC = 100;
 const STATUS_INTERVAL_SEC = 0.5;

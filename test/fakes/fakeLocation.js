@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../client/src/utils/createEmitter';
 
 const FIX_INTERVAL_MS = 2000;
 

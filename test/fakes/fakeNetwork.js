@@ -1,6 +1,8 @@
+import { createEmitter } from '../../client/src/utils/createEmitter';
+
 /** Creates a network adapter whose requests reach `host`, a fake pack host. It starts online. */
 export function createFakeNetwork(host) {
-  const listeners = new Set();
+  const connectivityEmitter = createEmitter();
   const pendingRejections = new Set();
   let isOnline = true;
 
@@ -20,10 +22,7 @@ export function createFakeNetwork(host) {
 
   return {
     getIsOnline: async () => isOnline,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: connectivityEmitter.subscribe,
     async fetch(url, { signal }) {
       const { status, content } = await sendRequest(url, signal);
       return {
@@ -39,7 +38,7 @@ export function createFakeNetwork(host) {
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
       if (!isOnline) pendingRejections.forEach((reject) => reject(new Error('Connection lost')));
-      listeners.forEach((listener) => listener(isOnline));
+      connectivityEmitter.emit(isOnline);
     },
     /** Changes the connectivity without an event, as while the app is suspended. */
     setOnlineSilently(nextIsOnline) {

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { flushPromises } from './flushPromises';
+import { flushPromises } from '../support/flushPromises';
 
 /** Gives the Jest preset's inert AppState a current state and change events. */
 export function installAppStateMock() {

@@ -1,6 +1,6 @@
 import { AppState, Platform } from 'react-native';
 
-import { flushPromises } from './flushPromises';
+import { flushPromises } from '../support/flushPromises';
 import { MockAudioPlayer } from './MockAudioPlayer';
 import { createTaskQueue } from './taskQueue';
 

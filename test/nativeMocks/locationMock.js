@@ -1,6 +1,6 @@
 import { AppState, Platform } from 'react-native';
 
-import { flushPromises } from './flushPromises';
+import { flushPromises } from '../support/flushPromises';
 
 const ACCURACY = { Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 };
 

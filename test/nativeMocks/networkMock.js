@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createFakeNetwork } from '../fakes/fakeNetwork';
-import { flushPromises } from './flushPromises';
+import { flushPromises } from '../support/flushPromises';
 
 /** Mocks expo-network, and the connection to `host`, a fake pack host. */
 export function createNetworkMock(host) {

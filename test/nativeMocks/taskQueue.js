@@ -1,4 +1,4 @@
-import { flushPromises } from './flushPromises';
+import { flushPromises } from '../support/flushPromises';
 
 /** Runs native work asynchronously. A test suspends the queue to control the order of a race. */
 export function createTaskQueue() {

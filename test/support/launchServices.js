@@ -1,15 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { findStation } from '../../client/src/domain/stations';
 import { getVisit } from '../../client/src/domain/visits';
 import { createServices } from '../../client/src/services/createServices';
 import { getTour } from '../../client/src/services/getTour';
 import { createFakeAdapters, createRelaunchAdapters } from '../fakes/createFakeAdapters';
+import { flushPromises } from './flushPromises';
 
 export const SITE_ID = 'tulum';
-
-/** Resolves after every promise chain of the fakes has settled. */
-export const flushPromises = () => setImmediate();
 
 /** Starts the real services on fakes, with no screen. Returns the `app` that other helpers take. */
 export async function launchServices(adapters = createFakeAdapters()) {

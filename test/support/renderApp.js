@@ -1,7 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../client/App';
-import { flushPromises, relaunchServices } from './launchServices';
+import { flushPromises } from './flushPromises';
+import { relaunchServices } from './launchServices';
 
 /** Renders the whole app on the services of `app`, and returns `app`. */
 export async function renderApp(app) {

@@ -1,4 +1,4 @@
-import { flushPromises } from '../../../test/nativeMocks/flushPromises';
+import { flushPromises } from '../../../test/support/flushPromises';
 import {
   CASTLE_TRACK,
   MISSING_TRACK,

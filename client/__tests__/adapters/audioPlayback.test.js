@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { flushPromises } from '../../../test/nativeMocks/flushPromises';
+import { flushPromises } from '../../../test/support/flushPromises';
 import { CASTLE_TRACK, playTrack, setUpAudio, setUpPlayingAudio, TEMPLE_TRACK } from './setUpAudio';
 
 describe('play', () => {

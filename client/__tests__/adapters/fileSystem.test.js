@@ -1,6 +1,6 @@
 import { createContent } from '../../../test/fakes/fakeFileContent';
-import { flushPromises } from '../../../test/nativeMocks/flushPromises';
 import { installNativeMocks } from '../../../test/nativeMocks/installNativeMocks';
+import { flushPromises } from '../../../test/support/flushPromises';
 
 const SOURCE_PATH = 'packs/tulum/source.txt';
 const DESTINATION_PATH = 'packs/coba/audio/destination.txt';

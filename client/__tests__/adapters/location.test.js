@@ -1,5 +1,5 @@
-import { flushPromises } from '../../../test/nativeMocks/flushPromises';
 import { installNativeMocks } from '../../../test/nativeMocks/installNativeMocks';
+import { flushPromises } from '../../../test/support/flushPromises';
 
 const NOTIFICATION = { notificationTitle: 'Tour läuft', notificationBody: 'Tulum' };
 const FIX = { lat: 20.2147, lng: -87.429, accuracyM: 8, timestampMs: 1_800_000_000_000 };

@@ -1,5 +1,5 @@
-import { flushPromises } from '../../../test/nativeMocks/flushPromises';
 import { installNativeMocks } from '../../../test/nativeMocks/installNativeMocks';
+import { flushPromises } from '../../../test/support/flushPromises';
 
 function createTrack(title) {
   return {

@@ -1,4 +1,5 @@
-import { flushPromises, launchHarness, launchWithPack, SITE_ID } from './downloadHarness';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { launchHarness, launchWithPack, SITE_ID } from './downloadHarness';
 
 jest.useFakeTimers();
 

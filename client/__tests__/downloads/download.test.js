@@ -1,8 +1,8 @@
 import { faults } from '../../../test/fakes/fakeFaults';
 import { createFakePackHost } from '../../../test/fakes/fakePackHost';
+import { flushPromises } from '../../../test/support/flushPromises';
 import {
   createHarness,
-  flushPromises,
   launchHarness,
   launchWithPack,
   PACK_FILE_COUNT,

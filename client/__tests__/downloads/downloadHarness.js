@@ -1,9 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { createFakeFileSystem } from '../../../test/fakes/fakeFileSystem';
 import { createFakeNetwork } from '../../../test/fakes/fakeNetwork';
 import { createFakePackHost, PACK_FILE_PATTERN } from '../../../test/fakes/fakePackHost';
 import { createFakeStorage } from '../../../test/fakes/fakeStorage';
+import { flushPromises } from '../../../test/support/flushPromises';
 import { getDownloadState } from '../../src/domain/downloadState';
 import { getPackKey } from '../../src/domain/packKey';
 import { createPackServices } from '../../src/services/downloads/createPackServices';
@@ -13,9 +12,6 @@ export const SITE_ID = 'tulum';
 export const TIMEOUT_MS = 15_000;
 // Three files for each of 16 stations, the cover, the plan and tour.json.
 export const PACK_FILE_COUNT = 51;
-
-/** Runs everything that waits for no timer. */
-export const flushPromises = () => setImmediate();
 
 /** Creates one run of the app. Once it is killed, its adapter calls never take effect or settle. */
 function createAppProcess() {

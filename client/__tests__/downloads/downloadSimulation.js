@@ -1,6 +1,7 @@
 import { computeContentMd5, createContent } from '../../../test/fakes/fakeFileContent';
 import { createFakePackHost } from '../../../test/fakes/fakePackHost';
-import { createHarness, flushPromises, SITE_ID } from './downloadHarness';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { createHarness, SITE_ID } from './downloadHarness';
 
 const LANGUAGES = ['en', 'de'];
 // Every publication changes two files without changing their size, so a mixed pack is detectable.

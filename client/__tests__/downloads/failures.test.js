@@ -1,13 +1,8 @@
 import { faults } from '../../../test/fakes/fakeFaults';
 import { createContent } from '../../../test/fakes/fakeFileContent';
 import { PACK_FILE_PATTERN } from '../../../test/fakes/fakePackHost';
-import {
-  flushPromises,
-  launchHarness,
-  PACK_FILE_COUNT,
-  SITE_ID,
-  TIMEOUT_MS,
-} from './downloadHarness';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { launchHarness, PACK_FILE_COUNT, SITE_ID, TIMEOUT_MS } from './downloadHarness';
 
 jest.useFakeTimers();
 

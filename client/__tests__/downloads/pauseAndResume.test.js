@@ -1,11 +1,6 @@
 import { faults } from '../../../test/fakes/fakeFaults';
-import {
-  flushPromises,
-  launchHarness,
-  PACK_FILE_COUNT,
-  SITE_ID,
-  TIMEOUT_MS,
-} from './downloadHarness';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { launchHarness, PACK_FILE_COUNT, SITE_ID, TIMEOUT_MS } from './downloadHarness';
 
 jest.useFakeTimers();
 

@@ -1,6 +1,7 @@
 import { faults } from '../../../test/fakes/fakeFaults';
 import { createContent } from '../../../test/fakes/fakeFileContent';
-import { flushPromises, launchWithPack, SITE_ID } from './downloadHarness';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { launchWithPack, SITE_ID } from './downloadHarness';
 
 jest.useFakeTimers();
 

@@ -1,7 +1,7 @@
 import { deferMethod } from '../../../test/support/deferMethod';
+import { flushPromises } from '../../../test/support/flushPromises';
 import {
   finishNarration,
-  flushPromises,
   getStation,
   getTulumTour,
   launchWithPack,

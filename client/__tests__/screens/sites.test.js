@@ -4,8 +4,8 @@ import { RefreshControl } from 'react-native';
 import { createFakeAdapters, createRelaunchAdapters } from '../../../test/fakes/createFakeAdapters';
 import { faults } from '../../../test/fakes/fakeFaults';
 import { createFakePackHost } from '../../../test/fakes/fakePackHost';
+import { flushPromises } from '../../../test/support/flushPromises';
 import {
-  flushPromises,
   launchServices,
   launchWithLanguage,
   launchWithPack,

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { flushPromises, getStation } from '../../../test/support/launchServices';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { getStation } from '../../../test/support/launchServices';
 import { getButton, pressButton } from '../../../test/support/renderApp';
 import {
   advancePlayback,

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { emitTwoFixes, getStation } from '../../../test/support/launchServices';
-import { offsetCoordinate } from '../../../test/support/offsetCoordinate';
 import { pressButton } from '../../../test/support/renderApp';
+import { computeDestination } from '../../src/utils/bearing';
 import {
   advancePlayback,
   FIRST_TITLE,
@@ -59,7 +59,10 @@ describe('playback ticks', () => {
 
 it('re-renders only distances on Station List for a fix', async () => {
   const app = await renderStationListOnTour();
-  const coordinate = offsetCoordinate(getStation(app, 'welcome'), { distanceM: 200 });
+  const coordinate = computeDestination(getStation(app, 'welcome'), {
+    distanceM: 200,
+    bearingDeg: 0,
+  });
 
   const renderedTexts = await listRenderedTexts(() => act(() => emitTwoFixes(app, coordinate)));
 

@@ -3,12 +3,8 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakePackHost } from '../../../test/fakes/fakePackHost';
-import {
-  flushPromises,
-  launchWithPack,
-  launchWithTour,
-  SITE_ID,
-} from '../../../test/support/launchServices';
+import { flushPromises } from '../../../test/support/flushPromises';
+import { launchWithPack, launchWithTour, SITE_ID } from '../../../test/support/launchServices';
 import { openStationList, pressButton, renderApp } from '../../../test/support/renderApp';
 
 export const FIRST_TITLE = 'Welcome to the City of Dawn';

@@ -9,8 +9,8 @@ import {
   getTulumTour,
   SITE_ID,
 } from '../../../test/support/launchServices';
-import { offsetCoordinate } from '../../../test/support/offsetCoordinate';
 import { getButton, pressButton } from '../../../test/support/renderApp';
+import { computeDestination } from '../../src/utils/bearing';
 import {
   advancePlayback,
   FIRST_TITLE,
@@ -125,7 +125,10 @@ describe('during a tour', () => {
     const app = await renderStationListOnTour();
 
     await act(() =>
-      emitTwoFixes(app, offsetCoordinate(getStation(app, 'welcome'), { distanceM: 90 })),
+      emitTwoFixes(
+        app,
+        computeDestination(getStation(app, 'welcome'), { distanceM: 90, bearingDeg: 0 }),
+      ),
     );
 
     expect(getFirstRow()).toHaveTextContent(/1:40 · 90 m away$/);

@@ -1,8 +1,8 @@
+import { flushPromises } from '../../../test/support/flushPromises';
 import {
   arriveAtStation,
   emitTwoFixes,
   finishNarration,
-  flushPromises,
   getStation,
   getStationVisit,
   launchWithPack,
@@ -11,7 +11,7 @@ import {
   relaunchServices,
   SITE_ID,
 } from '../../../test/support/launchServices';
-import { offsetCoordinate } from '../../../test/support/offsetCoordinate';
+import { computeDestination } from '../../src/utils/bearing';
 
 const MINUTE_MS = 60_000;
 
@@ -119,7 +119,10 @@ describe('the sequence of fixes', () => {
     const app = await launchWithTour();
     const writeCount = app.adapters.storage.writtenKeys.length;
 
-    await emitTwoFixes(app, offsetCoordinate(getStation(app, 'wall'), { distanceM: 60 }));
+    await emitTwoFixes(
+      app,
+      computeDestination(getStation(app, 'wall'), { distanceM: 60, bearingDeg: 0 }),
+    );
 
     expect(app.adapters.storage.writtenKeys).toHaveLength(writeCount);
   });
@@ -145,7 +148,7 @@ describe('the cooldown', () => {
   it('does not let the second nearest station play to a stationary visitor', async () => {
     const app = await launchAfterCastillo();
     // Also within the radius of the House of the Columns.
-    const coordinate = offsetCoordinate(getStation(app, 'castillo'), {
+    const coordinate = computeDestination(getStation(app, 'castillo'), {
       distanceM: 14,
       bearingDeg: 28,
     });

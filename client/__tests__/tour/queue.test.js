@@ -1,8 +1,8 @@
+import { flushPromises } from '../../../test/support/flushPromises';
 import {
   arriveAtStation,
   emitTwoFixes,
   finishNarration,
-  flushPromises,
   getStation,
   getStationVisit,
   launchWithPack,
@@ -11,7 +11,7 @@ import {
   relaunchServices,
   SITE_ID,
 } from '../../../test/support/launchServices';
-import { offsetCoordinate } from '../../../test/support/offsetCoordinate';
+import { computeDestination } from '../../src/utils/bearing';
 
 const QUEUED_TITLE = 'The Wall and Watchtower';
 
@@ -26,7 +26,10 @@ async function launchWithQueuedStation() {
 }
 
 function moveFromWall(app, distanceM) {
-  return emitTwoFixes(app, offsetCoordinate(getStation(app, 'wall'), { distanceM }));
+  return emitTwoFixes(
+    app,
+    computeDestination(getStation(app, 'wall'), { distanceM, bearingDeg: 0 }),
+  );
 }
 
 describe('a queued station', () => {

@@ -1,15 +1,15 @@
-import { offsetCoordinate } from '../../../test/support/offsetCoordinate';
 import { findArrivalStation, isCooldownActive, isFixFresh } from '../../src/domain/stationTrigger';
+import { computeDestination } from '../../src/utils/bearing';
 
 const STATION = { id: 'first', lat: 20.2, lng: -87.4, triggerRadiusM: 25 };
 const NEIGHBOUR = {
   id: 'second',
-  ...offsetCoordinate(STATION, { distanceM: 35 }),
+  ...computeDestination(STATION, { distanceM: 35, bearingDeg: 0 }),
   triggerRadiusM: 25,
 };
 
 function createLocationFix({ distanceM, accuracyM = 10 }) {
-  return { ...offsetCoordinate(STATION, { distanceM }), accuracyM };
+  return { ...computeDestination(STATION, { distanceM, bearingDeg: 0 }), accuracyM };
 }
 
 describe('findArrivalStation', () => {

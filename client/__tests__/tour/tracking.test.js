@@ -1,9 +1,9 @@
 import { createFakeAdapters } from '../../../test/fakes/createFakeAdapters';
 import { deferMethod } from '../../../test/support/deferMethod';
+import { flushPromises } from '../../../test/support/flushPromises';
 import {
   arriveAtStation,
   finishNarration,
-  flushPromises,
   getStation,
   getTulumTour,
   launchServices,

@@ -1,6 +1,6 @@
 import { createTourDocument } from '../../../test/fakes/fakeSiteContent';
 import { emitTwoFixes, launchWithTour, SITE_ID } from '../../../test/support/launchServices';
-import { offsetCoordinate } from '../../../test/support/offsetCoordinate';
+import { computeDestination } from '../../src/utils/bearing';
 
 // The fake tour has the coordinates and radii of content/tulum/stations.yaml.
 const { stations } = createTourDocument({ siteId: SITE_ID, lang: 'en' });
@@ -10,7 +10,7 @@ describe.each(stations)('station $id', (station) => {
   it.each(BEARINGS_DEG)('starts from 15 m away on bearing %i', async (bearingDeg) => {
     const app = await launchWithTour();
 
-    await emitTwoFixes(app, offsetCoordinate(station, { distanceM: 15, bearingDeg }));
+    await emitTwoFixes(app, computeDestination(station, { distanceM: 15, bearingDeg }));
 
     expect(app.adapters.audio.getStatus()).toMatchObject({
       title: station.titles.en,

@@ -1,26 +1,29 @@
 import * as Location from 'expo-location';
 import pLimit from 'p-limit';
 
+import { normalizeAngleDeg } from '../utils/bearing';
+import { createEmitter } from '../utils/createEmitter';
+
 const UNKNOWN_HEADING = -1;
 
 function getHeadingDeg({ trueHeading, magHeading }) {
   const headingDeg = trueHeading === UNKNOWN_HEADING ? magHeading : trueHeading;
   // Android's trueHeading is negative near north where the declination is westerly.
-  return (headingDeg + 360) % 360;
+  return normalizeAngleDeg(headingDeg);
 }
 
 /** Shares one native compass subscription between listeners, because Android holds only one. */
 export function createHeadingWatcher() {
-  const listeners = new Set();
+  const headingEmitter = createEmitter();
   const runSerially = pLimit(1);
   let subscription = null;
 
   function emitHeading(heading) {
-    listeners.forEach((listener) => listener(getHeadingDeg(heading)));
+    headingEmitter.emit(getHeadingDeg(heading));
   }
 
   async function updateSubscription() {
-    if (listeners.size === 0) {
+    if (headingEmitter.getListenerCount() === 0) {
       subscription?.remove();
       subscription = null;
       return;
@@ -35,14 +38,14 @@ export function createHeadingWatcher() {
     runSerially(updateSubscription).catch((error) => console.warn('Heading watch failed', error));
   }
 
-  function subscribe(listener) {
-    listeners.add(listener);
+  function subscribeToHeading(listener) {
+    const unsubscribe = headingEmitter.subscribe(listener);
     syncSubscription();
     return () => {
-      listeners.delete(listener);
+      unsubscribe();
       syncSubscription();
     };
   }
 
-  return { subscribe, syncSubscription };
+  return { subscribeToHeading, syncSubscription };
 }

@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
 
+import { createEmitter } from '../utils/createEmitter';
 import { createHeadingWatcher } from './headingWatcher';
 
 const LOCATION_TASK_NAME = 'tour-location-updates';
@@ -16,7 +17,7 @@ const LOCATION_OPTIONS = {
   showsBackgroundLocationIndicator: true,
 };
 
-const fixListeners = new Set();
+const fixEmitter = createEmitter();
 
 function convertToFix({ coords, timestamp }) {
   const hasAccuracy = Number.isFinite(coords.accuracy) && coords.accuracy >= 0;
@@ -36,8 +37,7 @@ TaskManager.defineTask(LOCATION_TASK_NAME, ({ data, error }) => {
     console.warn(`Location task error: ${error.message}`);
     return;
   }
-  const fixes = data.locations.map(convertToFix);
-  fixListeners.forEach((listener) => listener(fixes));
+  fixEmitter.emit(data.locations.map(convertToFix));
 });
 
 async function resolveAccess(permission) {
@@ -91,13 +91,7 @@ export function createLocationAdapter() {
       }
     },
 
-    subscribeToFixes(listener) {
-      fixListeners.add(listener);
-      return () => {
-        fixListeners.delete(listener);
-      };
-    },
-
-    subscribeToHeading: headingWatcher.subscribe,
+    subscribeToFixes: fixEmitter.subscribe,
+    subscribeToHeading: headingWatcher.subscribeToHeading,
   };
 }

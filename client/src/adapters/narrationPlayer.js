@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { createEmitter } from '../utils/createEmitter';
 import { readPlayerState, seekExactly, STATUS_EVENT } from './audioPlayer';
 
 // On iOS, 'medium' selects the time-domain algorithm, which is the one intended for speech.
@@ -27,7 +28,7 @@ function failLoad(track, error) {
 
 /** Plays one narration track at a time on `player`, driven by native events and by no timer. */
 export function createNarrationPlayer(player, session) {
-  const listeners = new Set();
+  const statusEmitter = createEmitter();
   let currentTrack = null;
   let requestedRate = 1;
   let isPlayRequested = false;
@@ -68,14 +69,13 @@ export function createNarrationPlayer(player, session) {
     if (isPlaying && Math.abs(rate - requestedRate) > RATE_TOLERANCE) applyRate();
 
     const error = player.isLoaded ? null : (event.error ?? null);
-    const status = {
+    statusEmitter.emit({
       isPlaying: (isPlaying || isStarting) && !isFinished && !error,
       positionSec,
       durationSec,
       didJustFinish,
       error,
-    };
-    listeners.forEach((listener) => listener(status));
+    });
   }
 
   player.addListener(STATUS_EVENT, (event) => {
@@ -150,18 +150,11 @@ export function createNarrationPlayer(player, session) {
     applyRate();
   }
 
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  }
-
   function getStatus() {
     const { isPlaying, positionSec, durationSec } =
       currentTrack?.phase === 'loaded' ? readPlayerState(player) : UNLOADED_STATE;
     return { title: currentTrack?.metadata.title ?? null, isPlaying, positionSec, durationSec };
   }
 
-  return { loadTrack, seekTo, setRate, play, pause, subscribe, getStatus };
+  return { loadTrack, seekTo, setRate, play, pause, subscribe: statusEmitter.subscribe, getStatus };
 }

@@ -2,7 +2,8 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const METRES_PER_DEGREE = 111_195;
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
 
-const normalizeAngleDeg = (angleDeg) => ((angleDeg % 360) + 360) % 360;
+/** Returns the equivalent of `angleDeg` in the range [0, 360). */
+export const normalizeAngleDeg = (angleDeg) => ((angleDeg % 360) + 360) % 360;
 
 /** Returns the initial great-circle bearing to `destination`, in degrees clockwise from north. */
 export function computeBearingDeg(origin, destination) {

@@ -1,4 +1,4 @@
-import { createEmitter } from '../createEmitter';
+import { createEmitter } from '../../../client/src/utils/createEmitter';
 
 const APPROXIMATE_ACCURACY_M = 2000;
 

@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native';
 
-import { createEmitter } from '../createEmitter';
+import { createEmitter } from '../../../client/src/utils/createEmitter';
 
 /**
  * Makes Dimensions and useWindowDimensions describe the simulated phone. react-native-web reports

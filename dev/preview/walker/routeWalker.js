@@ -1,8 +1,7 @@
 import { computeDistanceM } from '@sacbe/pack-format';
 import { createStore } from 'zustand/vanilla';
 
-import { computeBearingDeg } from '../../../client/src/utils/bearing';
-import { offsetCoordinate } from '../../../test/support/offsetCoordinate';
+import { computeBearingDeg, computeDestination } from '../../../client/src/utils/bearing';
 import { createWaypoints } from './createWaypoints';
 
 const FIX_INTERVAL_MS = 500;
@@ -42,7 +41,7 @@ export function createRouteWalker({ location, appStores, walkStore }) {
 
   function emitPosition() {
     const { gpsNoiseM } = walkStore.getState();
-    const coordinate = offsetCoordinate(position, {
+    const coordinate = computeDestination(position, {
       bearingDeg: Math.random() * 360,
       distanceM: Math.random() * gpsNoiseM,
     });
@@ -67,7 +66,7 @@ export function createRouteWalker({ location, appStores, walkStore }) {
       const segmentM = computeDistanceM(position, waypoint);
       if (segmentM > remainingM) {
         const headingDeg = computeBearingDeg(position, waypoint);
-        position = offsetCoordinate(position, { bearingDeg: headingDeg, distanceM: remainingM });
+        position = computeDestination(position, { bearingDeg: headingDeg, distanceM: remainingM });
         location.emitHeading(headingDeg);
         return;
       }
