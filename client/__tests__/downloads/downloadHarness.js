@@ -62,10 +62,10 @@ export function createHarness(host = createFakePackHost()) {
         network: process.guardAdapter(network),
         fileSystem: process.guardAdapter(fileSystem),
       };
-      const { initialize, ...services } = createPackServices({ adapters, stores });
+      const { initializePacks, ...services } = createPackServices({ adapters, stores });
       Object.assign(harness, services, { process, stores });
       await hydrateStores(stores);
-      await initialize();
+      await initializePacks();
       await flushPromises();
     },
 

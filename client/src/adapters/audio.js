@@ -12,7 +12,7 @@ export function createAudioAdapter() {
 
   return {
     ...narrationPlayer,
-    playTriggerSound: triggerSoundPlayer.play,
+    playTriggerSound: triggerSoundPlayer.playTriggerSound,
     startSession: session.start,
 
     /** Pauses and releases the session. The track stays loaded, and play() starts a new session. */

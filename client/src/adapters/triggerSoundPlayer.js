@@ -25,7 +25,7 @@ export function createTriggerSoundPlayer(session) {
   const player = createPersistentPlayer(triggerSoundAsset);
 
   /** Resolves when the sound ends, fails or is interrupted. Narration waits for this promise. */
-  async function play() {
+  async function playTriggerSound() {
     try {
       // A player that has not loaded may never complete a seek or emit another event.
       const { isLoaded, duration } = player.currentStatus;
@@ -42,5 +42,5 @@ export function createTriggerSoundPlayer(session) {
     }
   }
 
-  return { play };
+  return { playTriggerSound };
 }

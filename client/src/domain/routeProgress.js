@@ -1,4 +1,4 @@
-import { findNearestStation } from './stationTrigger';
+import { findNearestCoordinate } from '../utils/findNearestCoordinate';
 import { getVisit } from './visits';
 
 /**
@@ -22,7 +22,7 @@ export function splitRoute({ route, stations }, stationIndex) {
   const ahead = stations
     .slice(0, stationIndex + 1)
     .reduce(
-      (points, station) => points.slice(points.indexOf(findNearestStation(points, station))),
+      (points, station) => points.slice(points.indexOf(findNearestCoordinate(points, station))),
       route,
     );
   return { walked: route.slice(0, route.length - ahead.length + 1), ahead };

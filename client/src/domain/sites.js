@@ -25,7 +25,7 @@ function describeCatalogueSite(site, lang) {
   };
 }
 
-/** Pictures and figures come from the pack, so they need no catalogue, network or image cache. */
+/** Images and totals come from the pack, so they need no catalogue, network or image cache. */
 function describeInstalledSite(tour, catalogueSite, lang) {
   return {
     id: tour.siteId,

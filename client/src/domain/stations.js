@@ -13,3 +13,8 @@ export function findStation(tour, stationId) {
 export function sumDurationSec(stations) {
   return stations.reduce((totalSec, station) => totalSec + station.durationSec, 0);
 }
+
+/** Returns `station` followed by the landmark that it describes, if it has one. */
+export function listStationCoordinates({ landmarks }, station) {
+  return [station, ...landmarks.filter(({ id }) => id === station.landmarkId)];
+}

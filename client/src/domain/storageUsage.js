@@ -1,4 +1,4 @@
-/** Returns the total `sizeBytes` of installed pack records. */
-export function sumPackBytes(installedPacks) {
-  return installedPacks.reduce((totalBytes, pack) => totalBytes + pack.sizeBytes, 0);
+/** Returns the total `sizeBytes` of manifest entries or of installed pack records. */
+export function sumSizeBytes(entries) {
+  return entries.reduce((totalBytes, entry) => totalBytes + entry.sizeBytes, 0);
 }

@@ -1,7 +1,5 @@
-import { findNearestStation, isFixAccurate } from './stationTrigger';
-
-// About 125 m at the latitude of the Yucatán Peninsula.
-const MIN_FRAME_WIDTH_DEG = 0.0012;
+import { findNearestCoordinate } from '../utils/findNearestCoordinate';
+import { isFixAccurate } from './stationTrigger';
 
 /** Returns `locationFix` when it lies within the plan's `bounds`, and null otherwise. */
 export function getOnSiteFix(bounds, locationFix) {
@@ -26,21 +24,5 @@ export function getLocationProblem({ locationAccess, latestFix }, bounds) {
 /** Returns the nearest of `unvisitedStations`, or the first while there is no fix in `bounds`. */
 export function findNextStation({ unvisitedStations, bounds, locationFix }) {
   const onSiteFix = getOnSiteFix(bounds, locationFix);
-  return onSiteFix ? findNearestStation(unvisitedStations, onSiteFix) : unvisitedStations[0];
-}
-
-/** Returns `station` followed by the landmark that it describes, if it has one. */
-export function listStationCoordinates({ landmarks }, station) {
-  return [station, ...landmarks.filter(({ id }) => id === station.landmarkId)];
-}
-
-/** Adds two coordinates, so that a camera fitted to `coordinates` also shows their surroundings. */
-export function widenFrame(coordinates) {
-  const [{ lat }] = coordinates;
-  const meanLng = coordinates.reduce((sum, { lng }) => sum + lng, 0) / coordinates.length;
-  return [
-    ...coordinates,
-    { lat, lng: meanLng - MIN_FRAME_WIDTH_DEG / 2 },
-    { lat, lng: meanLng + MIN_FRAME_WIDTH_DEG / 2 },
-  ];
+  return onSiteFix ? findNearestCoordinate(unvisitedStations, onSiteFix) : unvisitedStations[0];
 }

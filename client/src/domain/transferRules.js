@@ -16,11 +16,6 @@ export function createTransfer({ siteId, lang, packVersion, sizeBytes }) {
   };
 }
 
-/** Returns the total `sizeBytes` of manifest entries. */
-export function sumSizeBytes(files) {
-  return files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
-}
-
 /** Returns the free space that a transfer needs in order to write `remainingBytes`. */
 export function computeRequiredBytes(remainingBytes) {
   return Math.ceil(remainingBytes * FREE_SPACE_FACTOR);

@@ -21,7 +21,7 @@ export function createServices(adapters) {
     // Stops a location task left by a previous process.
     tour.synchronizeTracking();
     await hydrateStores(stores);
-    await packServices.initialize();
+    await packServices.initializePacks();
     playback.initializePlayback();
   }
 

@@ -9,7 +9,7 @@ const SettingsSchema = v.object({
   autoPlay: v.optional(v.boolean(), true),
   triggerSound: v.optional(v.boolean(), true),
   playbackRate: v.optional(v.number(), 1),
-  // Null until the visitor has answered the question.
+  // Null until the visitor has answered the consent banner on Tour Map.
   baseMapConsent: v.nullish(v.boolean(), null),
 });
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sumPackBytes } from '../../domain/storageUsage';
+import { sumSizeBytes } from '../../domain/storageUsage';
 import { useDownloadsStore, useTransferProgressStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { colors } from '../../theme';
@@ -12,7 +12,7 @@ import { Icon } from '../common/Icon';
 export function StorageSummary() {
   const { t, formatSize } = useTranslation();
   const installedBytes = useDownloadsStore((state) =>
-    sumPackBytes(Object.values(state.installedPacks)),
+    sumSizeBytes(Object.values(state.installedPacks)),
   );
   const transferKeys = useDownloadsStore((state) => Object.keys(state.transfers));
   const totalSize = useTransferProgressStore(({ bytesDoneByPack }) =>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { sumPackBytes } from '../../domain/storageUsage';
+import { sumSizeBytes } from '../../domain/storageUsage';
 import { useServices } from '../../hooks/useServices';
 import { useDownloadsStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -28,7 +28,7 @@ export function DeleteSiteButton({ site }) {
       {isConfirming && (
         <DeleteConfirmationSheet
           name={site.name}
-          sizeBytes={sumPackBytes(sitePacks)}
+          sizeBytes={sumSizeBytes(sitePacks)}
           onConfirm={() => downloads.deleteSite(site.id)}
           onClose={() => setIsConfirming(false)}
         />

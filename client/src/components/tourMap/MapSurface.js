@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 import { positionLabels } from '../../domain/labelPlacement';
 import { isPlaybackActive, isStationInPlayer } from '../../domain/playback';
 import { findReachedStationIndex, splitRoute } from '../../domain/routeProgress';
-import { getOnSiteFix, listStationCoordinates } from '../../domain/tourGuidance';
+import { listStationCoordinates } from '../../domain/stations';
+import { getOnSiteFix } from '../../domain/tourGuidance';
 import { useIsBaseMapAvailable } from '../../hooks/useIsBaseMapAvailable';
 import { useServices } from '../../hooks/useServices';
 import {

@@ -1,6 +1,7 @@
 import { MAX_JSON_BYTES, parseCatalogue, parseJson, parseManifest } from '@sacbe/pack-format';
 
-import { assertNotHtml, createHttpError, DownloadError } from './DownloadError';
+import { assertNotHtml } from './assertNotHtml';
+import { createHttpError, DownloadError } from './DownloadError';
 import { runRequest } from './runRequest';
 
 const REQUEST_OPTIONS = {

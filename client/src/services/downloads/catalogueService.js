@@ -1,4 +1,4 @@
-import { classifyError } from './DownloadError';
+import { classifyError } from './classifyError';
 
 /** Creates the service that keeps the cached catalogue current. */
 export function createCatalogueService({ adapters, stores, catalogueClient }) {

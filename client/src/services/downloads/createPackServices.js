@@ -49,7 +49,7 @@ export function createPackServices({ adapters, stores }) {
   const checkConnectivity = () => readIsOnline(network).then(handleConnectivity);
 
   /** Call once the persisted stores are hydrated. Waits for the disk, never for the network. */
-  async function initialize() {
+  async function initializePacks() {
     catalogue.refreshCatalogue();
     await restorePacks({ stores, packStorage, library, cleanup });
     cleanup.watchOpenTours();
@@ -61,5 +61,5 @@ export function createPackServices({ adapters, stores }) {
     checkConnectivity();
   }
 
-  return { catalogue, downloads, initialize };
+  return { catalogue, downloads, initializePacks };
 }

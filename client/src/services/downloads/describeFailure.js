@@ -1,5 +1,5 @@
 import { computeRequiredBytes } from '../../domain/transferRules';
-import { classifyError } from './DownloadError';
+import { classifyError } from './classifyError';
 
 // A native download reports a full disk like any other I/O error.
 const IO_ERROR_CODES = ['network', 'write_failed'];

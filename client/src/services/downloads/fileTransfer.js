@@ -1,4 +1,5 @@
-import { assertNotHtml, DownloadError, HTML_SNIFF_LENGTH } from './DownloadError';
+import { assertNotHtml, HTML_SNIFF_LENGTH } from './assertNotHtml';
+import { DownloadError } from './DownloadError';
 import { getContentPath } from './packPaths';
 import { runRequest } from './runRequest';
 
@@ -57,9 +58,9 @@ export function createFileTransfer({ fileSystem, packStorage, packKey, directory
         signal: request.signal,
         onProgress(bytesWritten) {
           // Bytes beyond sizeBytes are not progress, so an endless response times out.
-          const usefulBytes = Math.min(bytesWritten, file.sizeBytes);
-          if (usefulBytes <= receivedBytes || request.signal.aborted) return;
-          receivedBytes = usefulBytes;
+          const cappedBytes = Math.min(bytesWritten, file.sizeBytes);
+          if (cappedBytes <= receivedBytes || request.signal.aborted) return;
+          receivedBytes = cappedBytes;
           request.restartTimeout();
           onProgress(receivedBytes);
         },

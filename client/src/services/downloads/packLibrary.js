@@ -31,8 +31,8 @@ export function createPackLibrary({ adapters, stores, records, packStorage }) {
     const previousPack = records.getInstalledPack(packKey);
     const previousTour = stores.library.getState().tours[packKey];
     const isStored = await records.setInstalledPack(packKey, pack, tour);
-    const wasDeletedMeanwhile = !records.getInstalledPack(packKey);
-    if (isStored || wasDeletedMeanwhile) return;
+    const wasDeletedConcurrently = !records.getInstalledPack(packKey);
+    if (isStored || wasDeletedConcurrently) return;
 
     if (previousPack) records.setInstalledPack(packKey, previousPack, previousTour);
     else records.removeInstalledPack(packKey);
@@ -63,8 +63,8 @@ export function createPackLibrary({ adapters, stores, records, packStorage }) {
     const manifest = await packStorage.readManifest(pack.directory);
     const isDamaged =
       !manifest || (await packStorage.findMissingFiles(pack.directory, manifest)).length > 0;
-    const wasReplacedMeanwhile = records.getInstalledPack(packKey) !== pack;
-    if (wasReplacedMeanwhile) return verifyPack(packKey);
+    const wasReplacedConcurrently = records.getInstalledPack(packKey) !== pack;
+    if (wasReplacedConcurrently) return verifyPack(packKey);
     records.setDamaged(packKey, { isDamaged });
     return !isDamaged;
   }

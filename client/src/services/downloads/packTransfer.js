@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
-import { computeRequiredBytes, sumSizeBytes } from '../../domain/transferRules';
+import { sumSizeBytes } from '../../domain/storageUsage';
+import { computeRequiredBytes } from '../../domain/transferRules';
 import { throwIfAborted } from './abortSignals';
 import { DownloadError } from './DownloadError';
 import { createFileTransfer } from './fileTransfer';

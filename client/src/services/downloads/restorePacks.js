@@ -1,4 +1,5 @@
-import { createTransfer, sumSizeBytes } from '../../domain/transferRules';
+import { sumSizeBytes } from '../../domain/storageUsage';
+import { createTransfer } from '../../domain/transferRules';
 
 const compareNewestFirst = (first, second) =>
   second.packVersion - first.packVersion || second.completedAt - first.completedAt;

@@ -27,7 +27,7 @@ export function createPlaybackTransport({ audio, playbackStore, onFinish }) {
   }
 
   /** Runs asynchronous `steps` in order, until one fails or a later request supersedes this one. */
-  async function runRequest(steps) {
+  async function runPlaybackRequest(steps) {
     latestRequestId += 1;
     const requestId = latestRequestId;
     try {
@@ -64,7 +64,7 @@ export function createPlaybackTransport({ audio, playbackStore, onFinish }) {
   function startNarration({ tour, station, positionSec, mode, playCue }) {
     isTrackLoaded = false;
     playbackStore.setState({ status: 'loading', tour, station, positionSec, mode });
-    return runRequest([
+    return runPlaybackRequest([
       () =>
         audio.loadTrack({ uri: station.audioUri, metadata: getTrackMetadata({ tour, station }) }),
       () => playCue?.(),
@@ -76,7 +76,7 @@ export function createPlaybackTransport({ audio, playbackStore, onFinish }) {
   function resumeNarration() {
     const state = playbackStore.getState();
     return isTrackLoaded && state.status === 'paused'
-      ? runRequest([playLoadedTrack])
+      ? runPlaybackRequest([playLoadedTrack])
       : startNarration(state);
   }
 

@@ -11,7 +11,7 @@ import { getVisit } from '../../domain/visits';
 
 /** Creates the service that turns location fixes into started or queued narrations. */
 export function createAutoPlayController({ adapters: { clock }, stores, playback, visitRecorder }) {
-  // Distinguishes a pause during this tour, which asks for silence, from an earlier one.
+  // Distinguishes a pause during this tour, which blocks automatic starts, from an earlier one.
   let hasPlayedDuringTour = false;
 
   function isPlayerBusy() {
@@ -98,8 +98,8 @@ export function createAutoPlayController({ adapters: { clock }, stores, playback
       stores.tour.setState({ hasFinishedFinalStation: true });
     }
     if (queuedStation === null) return;
-    const isStillNear = isWithinQueueRange(queuedStation, latestAccurateFix);
-    if (isStillNear && isAutoPlayEnabled(tourState)) playQueuedStation();
+    const isInQueueRange = isWithinQueueRange(queuedStation, latestAccurateFix);
+    if (isInQueueRange && isAutoPlayEnabled(tourState)) playQueuedStation();
     else stores.tour.setState({ queuedStation: null });
   }
 

@@ -14,7 +14,7 @@ export function createLocationTracker({
   onFixes,
 }) {
   // A stop that overtook a pending start would leave the native task registered.
-  const runExclusively = pLimit(1);
+  const runSerially = pLimit(1);
 
   async function startUpdates(tour) {
     // The session must start in the foreground. If it is refused, the first narration retries.
@@ -30,7 +30,7 @@ export function createLocationTracker({
 
   /** Starts or stops location updates to match the tour store. */
   function synchronizeTracking() {
-    return runExclusively(async () => {
+    return runSerially(async () => {
       const state = stores.tour.getState();
       try {
         if (isTrackingRequired(state)) await startUpdates(state.activeTour);

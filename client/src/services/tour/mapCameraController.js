@@ -1,9 +1,22 @@
 import { createStore } from 'zustand/vanilla';
 
-import { getOnSiteFix, widenFrame } from '../../domain/tourGuidance';
+import { getOnSiteFix } from '../../domain/tourGuidance';
 
 // A Web Mercator level that shows about 170 m across a phone.
 const FOLLOW_ZOOM = 18.35;
+// About 125 m at the latitude of the Yucatán Peninsula.
+const MIN_FRAME_WIDTH_DEG = 0.0012;
+
+/** Adds two coordinates, so that a camera fitted to `coordinates` also shows their surroundings. */
+function widenFrame(coordinates) {
+  const [{ lat }] = coordinates;
+  const meanLng = coordinates.reduce((sum, { lng }) => sum + lng, 0) / coordinates.length;
+  return [
+    ...coordinates,
+    { lat, lng: meanLng - MIN_FRAME_WIDTH_DEG / 2 },
+    { lat, lng: meanLng + MIN_FRAME_WIDTH_DEG / 2 },
+  ];
+}
 
 /** Creates the controller that decides what either map surface shows of `tour`. */
 export function createMapCameraController({ stores, tour }) {
