@@ -1,4 +1,5 @@
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5];
+export const SKIP_INTERVAL_SEC = 15;
 
 /** Returns true when the player holds `station` from the same pack. A sample does not count. */
 export function isStationInPlayer(playbackState, station) {

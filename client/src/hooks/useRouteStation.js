@@ -1,8 +1,6 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useRoute } from '@react-navigation/native';
 
 import { findStation } from '../domain/stations';
-import { useServices } from './useServices';
 import { useTour } from './useTour';
 
 /** Returns the `tour` and `station` of the route's params. Each is null when it no longer exists. */
@@ -10,25 +8,4 @@ export function useRouteStation() {
   const { siteId, stationId } = useRoute().params;
   const tour = useTour(siteId);
   return { tour, station: tour && findStation(tour, stationId) };
-}
-
-/** Updates the route's params when the player goes from the route's station to another one. */
-export function useFollowPlayer() {
-  const navigation = useNavigation();
-  const { stores } = useServices();
-  const { siteId, stationId } = useRoute().params;
-
-  useEffect(() => {
-    // Updated in the listener, because the player can advance again before the next render.
-    let routeStationId = stationId;
-    const getStationId = ({ tour, station }) => (tour?.siteId === siteId ? station.id : null);
-
-    return stores.playback.subscribe((state, previousState) => {
-      const playerStationId = getStationId(state);
-      if (getStationId(previousState) !== routeStationId) return;
-      if (playerStationId === null || playerStationId === routeStationId) return;
-      routeStationId = playerStationId;
-      navigation.setParams({ stationId: playerStationId });
-    });
-  }, [navigation, stores, siteId, stationId]);
 }

@@ -17,6 +17,12 @@ export const tourPropType = PropTypes.shape({
   stations: PropTypes.arrayOf(stationPropType).isRequired,
 });
 
+/** The props of a component that presents one station of a tour. */
+export const tourStationPropTypes = {
+  tour: tourPropType.isRequired,
+  station: stationPropType.isRequired,
+};
+
 export const sitePropType = PropTypes.shape({
   id: PropTypes.string.isRequired,
   name: PropTypes.string.isRequired,

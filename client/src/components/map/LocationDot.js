@@ -1,7 +1,7 @@
-import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 
 import { colors } from '../../theme';
-import { HEADING_CONE_SIZE, LOCATION_DOT_SIZE } from '../../theme/mapMetrics';
+import { LOCATION_DOT_SIZE } from '../../theme/mapMetrics';
 
 /** The visitor's position. */
 export function LocationDot() {
@@ -9,21 +9,6 @@ export function LocationDot() {
     <Svg {...LOCATION_DOT_SIZE} viewBox="-14 -14 28 28">
       <Circle r={12.5} fill={colors.text} fillOpacity={0.16} />
       <Circle r={9.5} fill={colors.location} stroke={colors.surface} strokeWidth={3} />
-    </Svg>
-  );
-}
-
-/** The direction that the phone faces, drawn pointing north from the centre of its box. */
-export function HeadingCone() {
-  return (
-    <Svg {...HEADING_CONE_SIZE} viewBox="-50 -50 100 100">
-      <Defs>
-        <RadialGradient id="heading-cone" cx={0} cy={0} r={50} gradientUnits="userSpaceOnUse">
-          <Stop offset={0.2} stopColor={colors.location} stopOpacity={0.8} />
-          <Stop offset={1} stopColor={colors.location} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Path d="M-6 0 L-28 -41.4 A50 50 0 0 1 28 -41.4 L6 0 Z" fill="url(#heading-cone)" />
     </Svg>
   );
 }

@@ -5,7 +5,8 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { ANIMATION_DURATION_MS, colors } from '../../theme';
 import { CENTRE_ANCHOR, HEADING_CONE_SIZE, LOCATION_DOT_SIZE } from '../../theme/mapMetrics';
 import { projectCoordinate } from '../../utils/planProjection';
-import { HeadingCone, LocationDot } from './LocationDot';
+import { HeadingCone } from './HeadingCone';
+import { LocationDot } from './LocationDot';
 import { PlanMarker } from './PlanMarker';
 import { locationFixPropType, projectionPropType, sharedValuePropType } from './propTypes';
 

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFileCheck, useLocationCheck, useSoundCheck } from '../../hooks/useReadinessChecks';
+import { useFileCheck } from '../../hooks/useFileCheck';
+import { useLocationCheck } from '../../hooks/useLocationCheck';
 import { useServices } from '../../hooks/useServices';
+import { useSoundCheck } from '../../hooks/useSoundCheck';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useVisitedStations } from '../../hooks/useVisitedStations';
 import { colors, spacing } from '../../theme';

@@ -5,7 +5,7 @@ import { getAdjacentStation } from '../../domain/stations';
 import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { Button } from '../common/Button';
-import { tourStationPropTypes } from './propTypes';
+import { tourStationPropTypes } from '../common/propTypes';
 
 /** Previous and Next. They change the route's params, so the stack and playback are unaffected. */
 export function AdjacentStationButtons({ tour, station }) {

@@ -7,7 +7,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { colors, radii, spacing } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
-import { tourStationPropTypes } from './propTypes';
+import { tourStationPropTypes } from '../common/propTypes';
 
 const FOLLOWING_CUE_COUNT = 4;
 const PLAIN_TEXT_LINE_COUNT = 3;

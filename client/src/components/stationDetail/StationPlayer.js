@@ -5,11 +5,11 @@ import { useStationStatus } from '../../hooks/useStationPlayback';
 import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { IconButton } from '../common/IconButton';
-import { PlaybackFailure } from './PlaybackFailure';
-import { tourStationPropTypes } from './propTypes';
+import { tourStationPropTypes } from '../common/propTypes';
+import { PlaybackFailure } from '../player/PlaybackFailure';
+import { SeekBar } from '../player/SeekBar';
+import { TransportControls } from '../player/TransportControls';
 import { ReadAlongCard } from './ReadAlongCard';
-import { SeekBar } from './SeekBar';
-import { TransportControls } from './TransportControls';
 
 const PLAY_BUTTON_SIZE = 68;
 

@@ -4,9 +4,9 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { AppText } from '../common/AppText';
 import { BulletList } from '../common/BulletList';
 import { LinkRow, RowGroup } from '../common/ListRow';
+import { tourStationPropTypes } from '../common/propTypes';
 import { Section } from '../common/Section';
 import { SourceList } from '../common/SourceList';
-import { tourStationPropTypes } from './propTypes';
 
 const TEXT_FIELDS = ['background', 'architecture', 'significance'];
 

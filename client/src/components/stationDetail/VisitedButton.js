@@ -8,7 +8,7 @@ import { colors, radii, sizes, spacing } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { tourStationPropTypes } from './propTypes';
+import { tourStationPropTypes } from '../common/propTypes';
 
 /** Marks a station visited or undoes it. One element does both, so screen reader focus stays. */
 export function VisitedButton({ tour, station }) {

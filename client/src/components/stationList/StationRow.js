@@ -12,7 +12,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Photo } from '../common/Photo';
-import { tourStationPropTypes } from '../stationDetail/propTypes';
+import { tourStationPropTypes } from '../common/propTypes';
 import { StationRowDetails } from './StationRowDetails';
 
 const THUMBNAIL_SIZE = 60;

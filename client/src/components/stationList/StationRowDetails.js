@@ -7,7 +7,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { colors } from '../../theme';
 import { formatTimecode } from '../../utils/formatTimecode';
 import { AppText } from '../common/AppText';
-import { tourStationPropTypes } from '../stationDetail/propTypes';
+import { tourStationPropTypes } from '../common/propTypes';
 
 const LABEL_KEYS_BY_STATUS = {
   loading: 'stationList.playing',

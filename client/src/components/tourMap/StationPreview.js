@@ -12,7 +12,7 @@ import { colors, spacing } from '../../theme';
 import { formatTimecode } from '../../utils/formatTimecode';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { stationPropType, tourPropType } from '../common/propTypes';
+import { tourStationPropTypes } from '../common/propTypes';
 import { SheetPanel } from '../common/SheetPanel';
 
 // The top bar and the preview's text take about this height. The photo and the map share the rest.
@@ -41,7 +41,7 @@ function PreviewTitle({ tour, station }) {
   );
 }
 
-PreviewTitle.propTypes = { tour: tourPropType.isRequired, station: stationPropType.isRequired };
+PreviewTitle.propTypes = tourStationPropTypes;
 
 /** The selected station's sheet, with Play and Open. The map above it stays usable. */
 export function StationPreview({ tour, station, onLayout, onClose }) {
@@ -91,8 +91,7 @@ export function StationPreview({ tour, station, onLayout, onClose }) {
 }
 
 StationPreview.propTypes = {
-  tour: tourPropType.isRequired,
-  station: stationPropType.isRequired,
+  ...tourStationPropTypes,
   onLayout: PropTypes.func.isRequired,
   onClose: PropTypes.func.isRequired,
 };

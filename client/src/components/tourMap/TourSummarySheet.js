@@ -13,7 +13,7 @@ import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { IllustratedMessage } from '../common/IllustratedMessage';
 import { Photo } from '../common/Photo';
-import { stationPropType, tourPropType } from '../common/propTypes';
+import { stationPropType, tourPropType, tourStationPropTypes } from '../common/propTypes';
 import { Sheet } from '../common/Sheet';
 
 function MissedStationRow({ tour, station }) {
@@ -41,7 +41,7 @@ function MissedStationRow({ tour, station }) {
   );
 }
 
-MissedStationRow.propTypes = { tour: tourPropType.isRequired, station: stationPropType.isRequired };
+MissedStationRow.propTypes = tourStationPropTypes;
 
 /** The end-of-tour card: what was heard, each missed station with Play, and a link to Feedback. */
 export function TourSummarySheet({ tour, unvisitedStations, onClose }) {

@@ -6,9 +6,9 @@ import { colors, sizes } from '../../theme';
 import { formatTimecode } from '../../utils/formatTimecode';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
-import { PlaybackFailure } from '../stationDetail/PlaybackFailure';
-import { tourStationPropTypes } from '../stationDetail/propTypes';
-import { TransportControls } from '../stationDetail/TransportControls';
+import { tourStationPropTypes } from '../common/propTypes';
+import { PlaybackFailure } from '../player/PlaybackFailure';
+import { TransportControls } from '../player/TransportControls';
 
 function NarrationProgress({ tour, station }) {
   const { t } = useTranslation();

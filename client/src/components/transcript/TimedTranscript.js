@@ -9,7 +9,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { radii, shadows, sizes, spacing } from '../../theme';
 import { FontScaleLimit } from '../common/AppText';
 import { Button } from '../common/Button';
-import { tourStationPropTypes } from '../stationDetail/propTypes';
+import { tourStationPropTypes } from '../common/propTypes';
 import { CueRow } from './CueRow';
 
 /** The cues of a narration between `header` and `footer`. It follows playback until scrolled. */

@@ -2,14 +2,14 @@ import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SKIP_INTERVAL_SEC } from '../../domain/playback';
 import { useServices } from '../../hooks/useServices';
 import { useRelativeSeek, useStationPosition } from '../../hooks/useStationPlayback';
 import { useTranslation } from '../../hooks/useTranslation';
 import { colors, sizes, spacing } from '../../theme';
 import { formatTimecode } from '../../utils/formatTimecode';
 import { AppText } from '../common/AppText';
-import { tourStationPropTypes } from './propTypes';
-import { SKIP_INTERVAL_SEC } from './SkipButton';
+import { tourStationPropTypes } from '../common/propTypes';
 
 const OFFSET_SEC_BY_ACTION = { increment: SKIP_INTERVAL_SEC, decrement: -SKIP_INTERVAL_SEC };
 const ACCESSIBILITY_ACTIONS = Object.keys(OFFSET_SEC_BY_ACTION).map((name) => ({ name }));

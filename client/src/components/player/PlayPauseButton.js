@@ -7,7 +7,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { colors, radii, spacing } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
 import { Icon } from '../common/Icon';
-import { tourStationPropTypes } from './propTypes';
+import { tourStationPropTypes } from '../common/propTypes';
 
 export function PlayPauseButton({ tour, station, size }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 
+import { tourStationPropTypes } from '../common/propTypes';
 import { PlaybackRateButton } from './PlaybackRateButton';
 import { PlayPauseButton } from './PlayPauseButton';
-import { tourStationPropTypes } from './propTypes';
 import { SkipButton } from './SkipButton';
 
-/** The row of playback rate, skip and play buttons. `children` fills its far end. */
+/** The row of playback rate, skip and play buttons. `children` fills its trailing end. */
 export function TransportControls({ tour, station, playButtonSize, children }) {
   return (
     <View style={styles.row}>
@@ -16,7 +16,7 @@ export function TransportControls({ tour, station, playButtonSize, children }) {
       <SkipButton tour={tour} station={station} direction="back" />
       <PlayPauseButton tour={tour} station={station} size={playButtonSize} />
       <SkipButton tour={tour} station={station} direction="forward" />
-      <View style={[styles.side, styles.farSide]}>{children}</View>
+      <View style={[styles.side, styles.trailingSide]}>{children}</View>
     </View>
   );
 }
@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   // Equal sides keep the play button centred.
   side: { minWidth: 52, flexDirection: 'row' },
-  farSide: { justifyContent: 'flex-end' },
+  trailingSide: { justifyContent: 'flex-end' },
 });

@@ -7,8 +7,8 @@ import { usePlaybackStore, useTourStore } from '../../hooks/useStores';
 import { colors, radii, spacing } from '../../theme';
 import { FontScaleLimit } from '../common/AppText';
 import { stationPropType } from '../common/propTypes';
-import { MiniPlayer } from '../player/MiniPlayer';
-import { QueuedStationRow } from '../player/QueuedStationRow';
+import { MiniPlayer } from './MiniPlayer';
+import { QueuedStationRow } from './QueuedStationRow';
 
 /**
  * The fixed panel of a screen about `station`. Above `children` it shows what the screen's own

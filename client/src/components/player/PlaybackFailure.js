@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFileCheck } from '../../hooks/useReadinessChecks';
+import { useFileCheck } from '../../hooks/useFileCheck';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../theme';
 import { Banner } from '../common/Banner';
+import { tourStationPropTypes } from '../common/propTypes';
 import { PackMaintenanceButton } from '../downloads/PackMaintenanceButton';
 import { TransferStatus } from '../downloads/TransferStatus';
-import { tourStationPropTypes } from './propTypes';
 
 /** Explains a failed narration. It verifies the pack on mount, and offers Repair if damaged. */
 export function PlaybackFailure({ tour, station }) {

@@ -2,14 +2,13 @@ import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { SKIP_INTERVAL_SEC } from '../../domain/playback';
 import { useRelativeSeek } from '../../hooks/useStationPlayback';
 import { useTranslation } from '../../hooks/useTranslation';
 import { colors, sizes } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
-import { tourStationPropTypes } from './propTypes';
-
-export const SKIP_INTERVAL_SEC = 15;
+import { tourStationPropTypes } from '../common/propTypes';
 
 // Ionicons has no skip icon with room for a number.
 const DIRECTIONS = {
