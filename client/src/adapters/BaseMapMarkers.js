@@ -100,7 +100,7 @@ LabelMarkers.propTypes = {
   zoom: PropTypes.number.isRequired,
 };
 
-/** The location dot. */
+/** The visitor's position, drawn above the pins. */
 export function LocationMarker({ locationFix }) {
   const { t } = useTranslation();
   return (

@@ -5,9 +5,9 @@ import { useServices } from './useServices';
 /** Returns a function that starts the tour of a site and opens its map. */
 export function useStartTour() {
   const navigation = useNavigation();
-  const { tour } = useServices();
+  const { tour: tourController } = useServices();
   return (siteId) => {
-    tour.startTour(siteId);
+    tourController.startTour(siteId);
     navigation.navigate('TourMap', { siteId });
   };
 }

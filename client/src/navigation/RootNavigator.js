@@ -31,12 +31,12 @@ function getInitialState({ activeTour }) {
 }
 
 export function RootNavigator() {
-  const { stores, tour } = useServices();
+  const { stores, tour: tourController } = useServices();
   const hasLanguage = useSettingsStore((state) => state.lang !== null);
 
   // The tour follows the stack, not Tour Map's unmount, which also occurs with the activity's.
   function handleStateChange({ routes }) {
-    if (!routes.some((route) => route.name === 'TourMap')) tour.endTour();
+    if (!routes.some((route) => route.name === 'TourMap')) tourController.endTour();
   }
 
   return (

@@ -11,11 +11,11 @@ import { IllustratedMessage } from '../common/IllustratedMessage';
 
 export function ErrorFallback({ onReset }) {
   const { t } = useTranslation();
-  const { tour } = useServices();
+  const { tour: tourController } = useServices();
 
   function returnToSites() {
     // A running tour would reopen Tour Map, which may be the screen that failed.
-    tour.endTour();
+    tourController.endTour();
     onReset();
   }
 

@@ -12,15 +12,15 @@ import { StatusBarScrim } from './StatusBarScrim';
 
 const HERO_HEIGHT_FRACTION = 0.36;
 
-/** Returns the height of a HeroScreen's picture. A hero with a caption under it is taller. */
+/** Returns the height of a HeroScreen's image. A hero with a caption under it is taller. */
 export function useHeroImageHeight() {
   return Math.round(useSafeAreaFrame().height * HERO_HEIGHT_FRACTION);
 }
 
 /**
- * A scrolling screen headed by a picture, with a fixed `footer`. The body's rounded corners
+ * A scrolling screen headed by an image, with a fixed `footer`. The body's rounded corners
  * overlap the bottom of `hero` by `radii.card`. A title bar, ending in `headerAction`, replaces
- * the picture once it is scrolled away.
+ * the image once it is scrolled away.
  */
 export function HeroScreen({ title, titleLang, hero, headerAction, footer, children }) {
   const insets = useSafeAreaInsets();

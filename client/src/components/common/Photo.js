@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 import { ANIMATION_DURATION_MS, colors } from '../../theme';
 import { stylePropType } from './propTypes';
 
-/** An image that fills its box. Without `description`, screen readers skip it. */
-export function Photo({ uri, description = '', style, ...imageProps }) {
+/** An image that fills its box. Screen readers skip it; adjacent text describes it. */
+export function Photo({ uri, style, ...imageProps }) {
   return (
     <Image
       source={uri}
       recyclingKey={uri}
-      accessible={description !== ''}
-      accessibilityLabel={description}
+      accessible={false}
+      accessibilityLabel=""
       transition={ANIMATION_DURATION_MS}
       style={[styles.photo, style]}
       {...imageProps}
@@ -20,6 +20,6 @@ export function Photo({ uri, description = '', style, ...imageProps }) {
   );
 }
 
-Photo.propTypes = { uri: PropTypes.string, description: PropTypes.string, style: stylePropType };
+Photo.propTypes = { uri: PropTypes.string, style: stylePropType };
 
 const styles = StyleSheet.create({ photo: { backgroundColor: colors.border } });

@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import { AppText, FontScaleLimit } from './AppText';
 import { BackButton } from './BackButton';
 
-/** The top bar of a pushed screen: Back, an optional title, and `children` at the far end. */
+/** The top bar of a pushed screen: Back, an optional title, and `children` at the trailing end. */
 export function ScreenHeader({ title, children }) {
   const insets = useSafeAreaInsets();
   return (

@@ -6,7 +6,7 @@ import { colors } from '../../theme';
 import { SheetPanel } from './SheetPanel';
 
 /**
- * A modal bottom sheet, open while mounted, with an optional picture header. A drag down, a press
+ * A modal bottom sheet, open while mounted, with an optional image header. A drag down, a press
  * outside and Android's back button call `onClose`.
  */
 export function Sheet({ imageUri, onClose, children }) {

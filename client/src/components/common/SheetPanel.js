@@ -11,7 +11,7 @@ import { Photo } from './Photo';
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
 /**
- * A bottom sheet over its parent, which stays usable. The optional picture header is 3:2 unless
+ * A bottom sheet over its parent, which stays usable. The optional image header is 3:2 unless
  * `imageHeight` is given. `onLayout` reports the size of the content.
  */
 export function SheetPanel({ imageUri, imageHeight, onLayout, onClose, children }) {

@@ -13,7 +13,7 @@ const GRADIENT_STOPS = [
   { offset: 1, opacity: 0 },
 ];
 
-/** A gradient of `color` that keeps the status bar legible over a picture or the map. */
+/** A gradient of `color` that keeps the status bar legible over an image or the map. */
 export function StatusBarScrim({ color }) {
   const gradientId = useId();
   const insets = useSafeAreaInsets();

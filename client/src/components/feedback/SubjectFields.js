@@ -11,7 +11,7 @@ import { OptionSheet } from '../common/OptionSheet';
 
 function OptionalChoiceRow({ icon, title, options, selectedValue, onSelect }) {
   const { t } = useTranslation();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const emptyOption = { value: null, label: t('feedback.noSelection') };
   const selectedOption = options.find(({ value }) => value === selectedValue) ?? emptyOption;
   return (
@@ -21,15 +21,15 @@ function OptionalChoiceRow({ icon, title, options, selectedValue, onSelect }) {
         title={title}
         subtitle={selectedOption.label}
         trailingIcon="chevron-down"
-        onPress={() => setIsChoosing(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
-      {isChoosing && (
+      {isSheetOpen && (
         <OptionSheet
           title={title}
           options={[emptyOption, ...options]}
           selectedValue={selectedOption.value}
           onSelect={onSelect}
-          onClose={() => setIsChoosing(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -12,7 +12,7 @@ const NUMBER_HEIGHT = 20;
 // The origin is the pin's tip.
 const OUTLINE_PATH = `M0 -1 L-10 -11.5 A${PIN_HEAD_RADIUS} ${PIN_HEAD_RADIUS} 0 1 1 10 -11.5 Z`;
 
-/** A numbered pin, with a tick when visited and a ring while its narration plays. */
+/** A numbered pin, with a check mark when visited and a ring while its narration plays. */
 export function StationPin({ pin: { number, isVisited, isPlaying, isSelected } }) {
   const scale = isSelected ? SELECTED_SCALE : 1;
   const numberTop = TIP.y - PIN_HEAD_OFFSET * scale - NUMBER_HEIGHT / 2;

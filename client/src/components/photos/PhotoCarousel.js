@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  // Lower than the buttons' touch targets, so that it hides less of the picture.
+  // Shorter than the buttons' touch targets, so that it hides less of the image.
   pagerBackground: {
     position: 'absolute',
     top: spacing.sm,

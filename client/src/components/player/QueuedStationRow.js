@@ -11,13 +11,13 @@ import { stationPropType } from '../common/propTypes';
 /** The mini player's row that keeps "Play now" reachable after the arrival toast has gone. */
 export function QueuedStationRow({ station }) {
   const { t } = useTranslation();
-  const { tour } = useServices();
+  const { tour: tourController } = useServices();
   return (
     <View style={styles.row}>
       <AppText variant="caption" color={colors.onPrimary} numberOfLines={2} style={styles.title}>
         {t('player.queued', { title: station.title })}
       </AppText>
-      <AppPressable style={styles.action} onPress={tour.playQueuedStation}>
+      <AppPressable style={styles.action} onPress={tourController.playQueuedStation}>
         <Icon name="play-skip-forward" size={16} color={colors.onPrimary} />
         <AppText variant="captionStrong" color={colors.onPrimary}>
           {t('player.playNow')}

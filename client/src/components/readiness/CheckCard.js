@@ -9,7 +9,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { TONES } from '../common/tones';
 
-/** One readiness check: a tick when it has passed, and its corrective action as `children`. */
+/** One readiness check: a check mark when it has passed, and its corrective action as `children`. */
 export function CheckCard({ icon, title, message, hasPassed, children }) {
   const { t } = useTranslation();
   const { color, backgroundColor } = hasPassed ? TONES.success : TONES.primary;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFileCheck } from '../../hooks/useFileCheck';
 import { useLocationCheck } from '../../hooks/useLocationCheck';
+import { useLocationSettingsActions } from '../../hooks/useLocationSettingsActions';
 import { useServices } from '../../hooks/useServices';
 import { useSoundCheck } from '../../hooks/useSoundCheck';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -20,7 +21,8 @@ import { CheckCard } from './CheckCard';
 /** The four checks to pass before a visit: files, location, sound and visit state. */
 export function ReadinessChecklist({ tour }) {
   const { t } = useTranslation();
-  const { device, visits } = useServices();
+  const { visits } = useServices();
+  const settingsActions = useLocationSettingsActions();
   const files = useFileCheck(tour);
   const location = useLocationCheck();
   const sound = useSoundCheck(tour);
@@ -35,9 +37,7 @@ export function ReadinessChecklist({ tour }) {
   };
   const locationActions = {
     undetermined: { label: t('readiness.location.allow'), onPress: location.requestAccess },
-    approximate: { label: t('common.openSettings'), onPress: device.openAppSettings },
-    denied: { label: t('common.openSettings'), onPress: device.openAppSettings },
-    services_off: { label: t('common.openSettings'), onPress: device.openLocationSettings },
+    ...settingsActions,
   };
 
   return (

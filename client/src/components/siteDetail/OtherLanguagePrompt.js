@@ -10,12 +10,12 @@ import { sitePropType } from '../common/propTypes';
 export function OtherLanguagePrompt({ site }) {
   const { t, lang, formatSize } = useTranslation();
   const { downloads } = useServices();
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = Object.entries(site.packs).map(([packLang, pack]) => ({
     value: packLang,
     label: `${t(`languageNames.${packLang}`)} · ${formatSize(pack.sizeBytes)}`,
   }));
-  const chooseAction = { label: t('download.chooseLanguage'), onPress: () => setIsChoosing(true) };
+  const chooseAction = { label: t('download.chooseLanguage'), onPress: () => setIsSheetOpen(true) };
   return (
     <>
       <Banner
@@ -23,12 +23,12 @@ export function OtherLanguagePrompt({ site }) {
         message={t('download.noPack', { language: t(`languageNamesInSentence.${lang}`) })}
         actions={options.length > 0 ? [chooseAction] : []}
       />
-      {isChoosing && (
+      {isSheetOpen && (
         <OptionSheet
           title={t('download.chooseLanguage')}
           options={options}
           onSelect={(packLang) => downloads.startDownload(site.id, packLang)}
-          onClose={() => setIsChoosing(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getVisit } from '../../domain/visits';
 import { useServices } from '../../hooks/useServices';
-import { useVisitsStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useIsStationVisited } from '../../hooks/useVisitedStations';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
@@ -14,7 +13,7 @@ import { tourStationPropTypes } from '../common/propTypes';
 export function VisitedButton({ tour, station }) {
   const { t } = useTranslation();
   const { visits } = useServices();
-  const isVisited = useVisitsStore((state) => getVisit(state, tour.siteId, station.id).visited);
+  const isVisited = useIsStationVisited(tour, station);
   const toggleVisited = isVisited ? visits.markUnvisited : visits.markVisited;
   return (
     <AppPressable

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { getVisit } from '../../domain/visits';
 import { useServices } from '../../hooks/useServices';
 import { useStationStatus } from '../../hooks/useStationPlayback';
-import { useVisitsStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
+import { useIsStationVisited } from '../../hooks/useVisitedStations';
 import { colors, radii, spacing } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
@@ -25,7 +24,7 @@ export function StationRow({ tour, station }) {
   const navigation = useNavigation();
   const { playback } = useServices();
   const { status, isActive } = useStationStatus(station);
-  const isVisited = useVisitsStore((state) => getVisit(state, tour.siteId, station.id).visited);
+  const isVisited = useIsStationVisited(tour, station);
   const { id: stationId, order, title, photos } = station;
   return (
     <View style={[styles.row, (isActive || status === 'paused') && styles.currentRow]}>

@@ -16,7 +16,7 @@ const LABEL_KEYS_BY_STATUS = {
   error: 'player.failed',
 };
 
-/** A row's state, time and distance: the only part of it that a tick or a fix re-renders. */
+/** A row's state, time and distance: the only part that a playback tick or a fix re-renders. */
 export function StationRowDetails({ tour, station, isVisited }) {
   const { t, formatDistance } = useTranslation();
   const { status } = useStationStatus(station);

@@ -15,7 +15,7 @@ const ENTERING_ANIMATION = FadeInUp.duration(ANIMATION_DURATION_MS);
 
 function TimedToast({ station }) {
   const { t } = useTranslation();
-  const { tour } = useServices();
+  const { tour: tourController } = useServices();
   const [hasExpired, setHasExpired] = useState(false);
 
   useEffect(() => {
@@ -38,7 +38,7 @@ function TimedToast({ station }) {
         variant="text"
         label={t('player.playNow')}
         style={styles.button}
-        onPress={tour.playQueuedStation}
+        onPress={tourController.playQueuedStation}
       />
     </Animated.View>
   );

@@ -2,6 +2,7 @@ import { computeDistanceM } from '@sacbe/pack-format';
 import { useState } from 'react';
 
 import { getLocationProblem } from '../../domain/tourGuidance';
+import { useLocationSettingsActions } from '../../hooks/useLocationSettingsActions';
 import { useServices } from '../../hooks/useServices';
 import { useTourStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -24,7 +25,8 @@ OffSiteBanner.propTypes = { tour: tourPropType.isRequired };
 /** Explains why the location is missing or unusable, with the action that fixes it. */
 export function LocationBanner({ tour }) {
   const { t } = useTranslation();
-  const { device, tour: tourController } = useServices();
+  const { tour: tourController } = useServices();
+  const settingsActions = useLocationSettingsActions();
   const problem = useTourStore((state) => getLocationProblem(state, tour.bounds));
   const [dismissedProblem, setDismissedProblem] = useState(null);
 
@@ -38,9 +40,7 @@ export function LocationBanner({ tour }) {
   }
 
   const actionsByProblem = {
-    denied: { label: t('common.openSettings'), onPress: device.openAppSettings },
-    approximate: { label: t('common.openSettings'), onPress: device.openAppSettings },
-    services_off: { label: t('common.openSettings'), onPress: device.openLocationSettings },
+    ...settingsActions,
     unavailable: { label: t('common.retry'), onPress: tourController.requestTracking },
   };
   return (

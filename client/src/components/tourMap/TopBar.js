@@ -21,7 +21,7 @@ const MAX_FONT_SCALE = 1;
 
 function AutoPlayToggle() {
   const { t } = useTranslation();
-  const { tour } = useServices();
+  const { tour: tourController } = useServices();
   const isOn = useTourStore(isAutoPlayEnabled);
   const isDenied = useTourStore((state) => state.locationAccess === 'denied');
   return (
@@ -30,7 +30,7 @@ function AutoPlayToggle() {
       isOn={isOn}
       disabled={isDenied}
       style={[styles.toggle, isDenied && styles.disabled]}
-      onPress={tour.toggleAutoPlay}
+      onPress={tourController.toggleAutoPlay}
     >
       <AppText
         variant="label"

@@ -19,14 +19,15 @@ import { TourSummarySheet } from './TourSummarySheet';
 function useSummaryVisibility({ isComplete }) {
   const isFocused = useIsFocused();
   const hasFinishedFinalStation = useTourStore((state) => state.hasFinishedFinalStation);
-  const isListening = usePlaybackStore(
+  const hasUnfinishedNarration = usePlaybackStore(
     (state) => isPlaybackActive(state) || state.status === 'paused',
   );
   const [dismissedStage, setDismissedStage] = useState(null);
   const [isRequested, setIsRequested] = useState(false);
 
   const stage = isComplete ? 'complete' : 'partial';
-  const isDue = (isComplete || hasFinishedFinalStation) && !isListening && stage !== dismissedStage;
+  const opensAutomatically =
+    (isComplete || hasFinishedFinalStation) && !hasUnfinishedNarration && stage !== dismissedStage;
 
   function closeSummary() {
     setIsRequested(false);
@@ -34,7 +35,7 @@ function useSummaryVisibility({ isComplete }) {
   }
 
   return {
-    isOpen: isFocused && (isDue || isRequested),
+    isOpen: isFocused && (opensAutomatically || isRequested),
     openSummary: () => setIsRequested(true),
     closeSummary,
   };
