@@ -5,6 +5,7 @@ import { MockAudioPlayer } from './MockAudioPlayer';
 import { createTaskQueue } from './taskQueue';
 
 const STATUS_INTERVAL_SEC = 0.5;
+const TRACK_DURATION_SEC = 100;
 const BUNDLED_SOUND_DURATION_SEC = 1;
 const DEFAULT_MODE = {
   playsInSilentMode: false,
@@ -16,12 +17,11 @@ const getIsInBackground = () => AppState.currentState === 'background';
 
 /**
  * Mocks expo-audio. Where a system may refuse something in the background, the mock always does.
- * A `{ uri }` source loads only if `hasFile(uri)`, and lasts `state.trackDurationSec`.
+ * A `{ uri }` source loads only if `hasFile(uri)`, and lasts `TRACK_DURATION_SEC`.
  */
 export function createAudioMock({ hasFile }) {
   const players = [];
   const state = {
-    trackDurationSec: 100,
     mode: DEFAULT_MODE,
     lockScreen: null,
     // iOS only
@@ -52,7 +52,7 @@ export function createAudioMock({ hasFile }) {
 
   function getDurationSec({ uri }) {
     if (!uri) return BUNDLED_SOUND_DURATION_SEC;
-    return hasFile(uri) ? state.trackDurationSec : null;
+    return hasFile(uri) ? TRACK_DURATION_SEC : null;
   }
 
   const getPlayingPlayers = () => players.filter((player) => player.playing);

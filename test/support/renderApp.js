@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../client/App';
 import { flushPromises } from './flushPromises';
-import { relaunchServices } from './launchServices';
+import { relaunchServices, SITE_ID } from './launchServices';
 
 /** Renders the whole app on the services of `app`, and returns `app`. */
 export async function renderApp(app) {
@@ -50,4 +50,8 @@ export async function openStationList() {
 export async function openFeedback() {
   await pressTab('Settings');
   await pressButton('Feedback');
+}
+
+export function markStationsVisited(app, stationIds) {
+  return act(async () => stationIds.forEach((id) => app.services.visits.markVisited(SITE_ID, id)));
 }

@@ -39,7 +39,7 @@ describe('play', () => {
 });
 
 describe('seekTo', () => {
-  it('lands on the exact position', async () => {
+  it('seeks to the exact position', async () => {
     const { audio } = await setUpPlayingAudio();
 
     await audio.seekTo(42.5);

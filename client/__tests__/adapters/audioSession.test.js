@@ -58,7 +58,7 @@ describe('startSession', () => {
     expect(device.audio.getAudibleSources()).toEqual([CASTLE_TRACK.uri]);
   });
 
-  it('wins over an unfinished endSession', async () => {
+  it('supersedes an unfinished endSession', async () => {
     const { audio, device } = await setUpPlayingAudio();
 
     await Promise.all([audio.endSession(), audio.startSession(TOUR_METADATA)]);
@@ -110,7 +110,7 @@ describe('endSession', () => {
     expect(device.audio.getAudibleSources()).toEqual([]);
   });
 
-  it('wins over an unfinished startSession', async () => {
+  it('supersedes an unfinished startSession', async () => {
     const { audio, device } = await setUpAudio();
 
     await Promise.all([audio.startSession(TOUR_METADATA), audio.endSession()]);
@@ -118,7 +118,7 @@ describe('endSession', () => {
     expect(device.audio.getIsSessionHeld()).toBe(false);
   });
 
-  it('wins over an unfinished play', async () => {
+  it('supersedes an unfinished play', async () => {
     const { audio, device } = await setUpAudio();
 
     await Promise.all([audio.loadTrack(CASTLE_TRACK), audio.play(), audio.endSession()]);

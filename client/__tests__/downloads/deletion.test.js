@@ -1,5 +1,5 @@
 import { flushPromises } from '../../../test/support/flushPromises';
-import { launchHarness, launchWithPack, SITE_ID } from './downloadHarness';
+import { launchHarness, launchHarnessWithPack, SITE_ID } from './downloadHarness';
 
 jest.useFakeTimers();
 
@@ -43,7 +43,7 @@ describe.each(['cancelDownload', 'deletePack'])('%s during a transfer', (action)
 
 describe('deleting an installed pack', () => {
   beforeEach(async () => {
-    harness = await launchWithPack();
+    harness = await launchHarnessWithPack();
   });
 
   it('removes the record synchronously, so that playback stops first', () => {
@@ -77,7 +77,7 @@ describe('deleting an installed pack', () => {
   });
 
   it('is completed at launch when the process died before the files were removed', async () => {
-    harness.process.killAfterCalls(1);
+    harness.appProcess.killAfterCalls(1);
     harness.downloads.deletePack(SITE_ID, 'en');
 
     await harness.launch();

@@ -80,8 +80,8 @@ async function getDownloadOutcome(harness) {
   if (tour) return harness.isPlayable(tour) ? 'accepted' : { tour };
 
   const [{ error }] = Object.values(harness.stores.downloads.getState().transfers);
-  const namesItsCause = /\w=/.test(error.message);
-  return REFUSAL_CODES.includes(error.code) && namesItsCause ? 'refused' : { error };
+  const hasNamedValue = /\w=/.test(error.message);
+  return REFUSAL_CODES.includes(error.code) && hasNamedValue ? 'refused' : { error };
 }
 
 describe.each(['catalogue', 'manifest', 'tour'])('a mutated %s document', (documentName) => {

@@ -4,7 +4,7 @@ import { flushPromises } from '../../../test/support/flushPromises';
 import {
   createHarness,
   launchHarness,
-  launchWithPack,
+  launchHarnessWithPack,
   PACK_FILE_COUNT,
   SITE_ID,
 } from './downloadHarness';
@@ -21,19 +21,19 @@ describe('a first download', () => {
   });
 
   it('installs every file that the tour names', async () => {
-    const harness = await launchWithPack();
+    const harness = await launchHarnessWithPack();
 
     expect(harness.isPlayable(harness.getTour())).toBe(true);
   });
 
   it('records a versioned directory relative to the document directory', async () => {
-    const harness = await launchWithPack();
+    const harness = await launchHarnessWithPack();
 
     expect(harness.getInstalledPack().directory).toMatch(/^packs\/tulum-en\/1-[0-9a-f]{32}$/);
   });
 
   it('leaves no file outside the pack directory', async () => {
-    const { fileSystem, getInstalledPack } = await launchWithPack();
+    const { fileSystem, getInstalledPack } = await launchHarnessWithPack();
 
     expect(fileSystem.listFilePaths()).toEqual(
       fileSystem.listFilePaths(getInstalledPack().directory),

@@ -52,18 +52,18 @@ export function createHarness(host = createFakePackHost()) {
     storage,
 
     async launch() {
-      harness.process?.killAfterCalls(0);
-      const process = createAppProcess();
-      const stores = createStores(process.guardAdapter(storage));
+      harness.appProcess?.killAfterCalls(0);
+      const appProcess = createAppProcess();
+      const stores = createStores(appProcess.guardAdapter(storage));
       const adapters = {
         config: { catalogueUrl: host.catalogueUrl },
         clock: { getNowMs: () => (nowMs += 1) },
         appState: { subscribe: (listener) => (appStateListener = listener) },
-        network: process.guardAdapter(network),
-        fileSystem: process.guardAdapter(fileSystem),
+        network: appProcess.guardAdapter(network),
+        fileSystem: appProcess.guardAdapter(fileSystem),
       };
       const { initializePacks, ...services } = createPackServices({ adapters, stores });
-      Object.assign(harness, services, { process, stores });
+      Object.assign(harness, services, { appProcess, stores });
       await hydrateStores(stores);
       await initializePacks();
       await flushPromises();
@@ -137,7 +137,7 @@ export async function launchHarness(host) {
 }
 
 /** Returns a launched harness with the English pack installed and an empty request log. */
-export async function launchWithPack() {
+export async function launchHarnessWithPack() {
   const harness = await launchHarness();
   await harness.downloadPack();
   harness.host.clearRequestLog();

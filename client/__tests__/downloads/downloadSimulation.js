@@ -40,17 +40,21 @@ export async function createDownloadSimulation() {
     fileSystem.downloadFile = (request) => {
       const { url, path } = request;
       if (getVerifiedUrls(url).has(url)) violations.push(`verified file fetched again: url=${url}`);
-      downloadsByPath.set(path, { url, process: harness.process, verified: getVerifiedUrls(url) });
+      downloadsByPath.set(path, {
+        url,
+        appProcess: harness.appProcess,
+        verified: getVerifiedUrls(url),
+      });
       return downloadFile(request);
     };
     fileSystem.moveFile = (sourcePath, destinationPath) => {
       const download = downloadsByPath.get(sourcePath);
-      if (download?.process === harness.process) download.verified.add(download.url);
+      if (download?.appProcess === harness.appProcess) download.verified.add(download.url);
       return moveFile(sourcePath, destinationPath);
     };
   }
 
-  function forgetTransfer(packLang) {
+  function clearVerifiedUrls(packLang) {
     verifiedUrls[packLang] = new Set();
   }
 
@@ -66,14 +70,14 @@ export async function createDownloadSimulation() {
   function checkPack(packLang) {
     const pack = harness.getInstalledPack(packLang);
     const transfer = harness.getTransfer(packLang);
-    const isWhole = pack && matchesManifest(pack) && harness.isPlayable(harness.getTour(packLang));
-    if (pack && !isWhole) violations.push(`installed pack is not whole: lang=${packLang}`);
+    const isIntact = pack && matchesManifest(pack) && harness.isPlayable(harness.getTour(packLang));
+    if (pack && !isIntact) violations.push(`installed pack is not intact: lang=${packLang}`);
     if (!pack && retainedLanguages.has(packLang)) violations.push(`pack lost: lang=${packLang}`);
     if ((pack || transfer) && deletedLanguages.has(packLang)) {
       violations.push(`deleted pack has a record: lang=${packLang}`);
     }
     if (transfer) return;
-    forgetTransfer(packLang);
+    clearVerifiedUrls(packLang);
     if (pack) retainedLanguages.add(packLang);
   }
 
@@ -89,10 +93,10 @@ export async function createDownloadSimulation() {
   }
 
   async function relaunchApp() {
-    harness.process.killAfterCalls(0);
+    harness.appProcess.killAfterCalls(0);
     await flushPromises();
     // A transfer whose record was never stored starts again.
-    if (haveWritesFailed) LANGUAGES.forEach(forgetTransfer);
+    if (haveWritesFailed) LANGUAGES.forEach(clearVerifiedUrls);
     haveWritesFailed = false;
     deletedLanguages.clear();
     storage.restoreWrites();
@@ -107,27 +111,27 @@ export async function createDownloadSimulation() {
     },
     pauseDownload: () => harness.downloads.pauseDownload(SITE_ID, lang),
     cancelDownload() {
-      forgetTransfer(lang);
+      clearVerifiedUrls(lang);
       harness.downloads.cancelDownload(SITE_ID, lang);
     },
     deletePack() {
-      forgetTransfer(lang);
+      clearVerifiedUrls(lang);
       retainedLanguages.delete(lang);
       deletedLanguages.add(lang);
       harness.downloads.deletePack(SITE_ID, lang);
     },
     async startUpdate() {
-      const { catalogue, process } = harness;
+      const { catalogue, appProcess } = harness;
       publishPack(lang);
       await catalogue.refreshCatalogue();
-      if (process.isAlive()) actions.startDownload();
+      if (appProcess.isAlive()) actions.startDownload();
     },
     publishVersion: () => publishPack(lang),
     republishVersion: () => publishPack(lang, host.getPack(SITE_ID, lang).version),
     changeLanguage() {
       lang = LANGUAGES.find((code) => code !== lang);
     },
-    loseNetwork: () => network.setOnline(false),
+    disconnectNetwork: () => network.setOnline(false),
     restoreNetwork() {
       host.clearFaults();
       network.setOnline(true);
@@ -137,22 +141,23 @@ export async function createDownloadSimulation() {
       haveWritesFailed = true;
       storage.failWrites();
     },
-    loseStoredRecords() {
-      harness.process.killAfterCalls(0);
+    deleteStoredRecords() {
+      harness.appProcess.killAfterCalls(0);
       storage.values.delete('sacbe.downloads');
     },
   };
 
   /**
    * Starts `step.action`, and lets the app run for `step.microtaskCount` microtasks, or until it is
-   * idle when that is null. The process dies after `step.callCountToDeath` adapter calls.
+   * idle when that is null. The process is killed after `step.remainingCallCount` adapter calls.
    */
   async function runStep(step) {
-    if (step.callCountToDeath !== null) harness.process.killAfterCalls(step.callCountToDeath);
+    if (step.remainingCallCount !== null)
+      harness.appProcess.killAfterCalls(step.remainingCallCount);
     actions[step.action](step);
     if (step.microtaskCount === null) await flushPromises();
     for (let count = 0; count < step.microtaskCount; count += 1) await Promise.resolve();
-    if (!harness.process.isAlive()) await relaunchApp();
+    if (!harness.appProcess.isAlive()) await relaunchApp();
     LANGUAGES.forEach(checkPack);
   }
 

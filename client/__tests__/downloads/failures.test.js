@@ -100,7 +100,7 @@ describe('an unreadable network state', () => {
 });
 
 describe('timeouts', () => {
-  async function downloadFor(durationMs) {
+  async function runDownloadFor(durationMs) {
     harness.downloadPack();
     await flushPromises();
     await jest.advanceTimersByTimeAsync(durationMs);
@@ -108,7 +108,7 @@ describe('timeouts', () => {
   }
 
   /** Makes the first file take 60 s, reporting `getBytesWritten(eventIndex)` every 10 s. */
-  function slowDownFirstFile(getBytesWritten) {
+  function throttleFirstFile(getBytesWritten) {
     const { downloadFile } = harness.fileSystem;
     jest.spyOn(harness.fileSystem, 'downloadFile').mockImplementationOnce(async (request) => {
       for (let eventIndex = 1; eventIndex <= 6; eventIndex += 1) {
@@ -125,7 +125,7 @@ describe('timeouts', () => {
   ])('fails after 15 s without a response for %s', async (_description, urlPattern) => {
     harness.host.addFault(urlPattern, faults.noResponse);
 
-    await downloadFor(TIMEOUT_MS);
+    await runDownloadFor(TIMEOUT_MS);
 
     expect(harness.getTransfer()).toMatchObject({ state: 'failed', error: { code: 'timeout' } });
   });
@@ -133,14 +133,14 @@ describe('timeouts', () => {
   it('is still downloading just before 15 s', async () => {
     harness.host.addFault(AUDIO_PATTERN, faults.noResponse);
 
-    await downloadFor(TIMEOUT_MS - 1);
+    await runDownloadFor(TIMEOUT_MS - 1);
 
     expect(harness.getState()).toBe('downloading');
   });
 
   it('installs on retry after a native download that never settles', async () => {
     jest.spyOn(harness.fileSystem, 'downloadFile').mockReturnValueOnce(new Promise(() => {}));
-    await downloadFor(TIMEOUT_MS);
+    await runDownloadFor(TIMEOUT_MS);
 
     await harness.downloadPack();
 
@@ -149,7 +149,7 @@ describe('timeouts', () => {
 
   it('cancels a stalled transfer without waiting for the timeout', async () => {
     harness.host.addFault(PACK_FILE_PATTERN, faults.noResponse);
-    await downloadFor(0);
+    await runDownloadFor(0);
 
     await harness.downloads.cancelDownload(SITE_ID, 'en');
 
@@ -157,9 +157,9 @@ describe('timeouts', () => {
   });
 
   it('lets a slow, steady file finish', async () => {
-    slowDownFirstFile((eventIndex) => eventIndex * 1000);
+    throttleFirstFile((eventIndex) => eventIndex * 1000);
 
-    await downloadFor(60_000);
+    await runDownloadFor(60_000);
 
     expect(harness.getState()).toBe('downloaded');
   });
@@ -168,9 +168,9 @@ describe('timeouts', () => {
     ['repeats one byte count', () => 1000],
     ['continues beyond sizeBytes', (eventIndex) => eventIndex * 1_000_000],
   ])('times out a file that %s', async (_description, getBytesWritten) => {
-    slowDownFirstFile(getBytesWritten);
+    throttleFirstFile(getBytesWritten);
 
-    await downloadFor(60_000);
+    await runDownloadFor(60_000);
 
     expect(harness.getTransfer().error.code).toBe('timeout');
   });

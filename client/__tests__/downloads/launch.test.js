@@ -1,6 +1,6 @@
 import { faults } from '../../../test/fakes/fakeFaults';
 import { createContent } from '../../../test/fakes/fakeFileContent';
-import { launchWithPack, SITE_ID } from './downloadHarness';
+import { launchHarnessWithPack, SITE_ID } from './downloadHarness';
 
 jest.useFakeTimers();
 
@@ -11,7 +11,7 @@ let harness;
 beforeEach(async () => {
   // An unreadable stored value is reported as a warning.
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  harness = await launchWithPack();
+  harness = await launchHarnessWithPack();
 });
 
 describe('an installed pack', () => {
@@ -50,7 +50,7 @@ describe('an installed pack', () => {
     expect(harness.isPlayable(harness.getTour())).toBe(true);
   });
 
-  it.each(['catalogue', 'settings', 'visits'])('outlasts an unreadable %s store', async (name) => {
+  it.each(['catalogue', 'settings', 'visits'])('survives an unreadable %s store', async (name) => {
     harness.storage.values.set(`sacbe.${name}`, '{"');
 
     await harness.launch();

@@ -74,7 +74,7 @@ describe('a manual pause at 40%', () => {
     ['a return to the foreground', () => harness.returnToForeground()],
     ['a relaunch', () => harness.launch()],
     ['the inactivity timeout', () => jest.advanceTimersByTimeAsync(TIMEOUT_MS)],
-  ])('outlasts %s', async (_event, emitEvent) => {
+  ])('survives %s', async (_event, emitEvent) => {
     await emitEvent();
 
     expect(harness.getTransfer()).toMatchObject({ state: 'paused', pauseReason: 'manual' });

@@ -1,4 +1,4 @@
-import { launchWithPack, SITE_ID } from './downloadHarness';
+import { launchHarnessWithPack, SITE_ID } from './downloadHarness';
 
 jest.useFakeTimers();
 
@@ -12,11 +12,11 @@ const verifyPack = () => harness.downloads.verifyPack(SITE_ID, 'en');
 const repairPack = () => harness.downloads.repairPack(SITE_ID, 'en');
 
 beforeEach(async () => {
-  harness = await launchWithPack();
+  harness = await launchHarnessWithPack();
 });
 
 describe('verifyPack', () => {
-  it('accepts a whole pack', async () => {
+  it('accepts an intact pack', async () => {
     await expect(verifyPack()).resolves.toBe(true);
   });
 
@@ -62,7 +62,7 @@ describe('a pack with one missing file', () => {
     expect(harness.host.requestedUrls).toEqual([expect.stringMatching('audio-castillo')]);
   });
 
-  it('is whole after a repair', async () => {
+  it('is intact after a repair', async () => {
     await repairPack();
 
     expect(harness.isPlayable(harness.getTour())).toBe(true);

@@ -18,14 +18,14 @@ const ACTION_WEIGHTS = {
   publishVersion: 1,
   republishVersion: 2,
   changeLanguage: 2,
-  loseNetwork: 1,
+  disconnectNetwork: 1,
   restoreNetwork: 3,
   addFault: 2,
   failStorageWrites: 1,
-  loseStoredRecords: 1,
+  deleteStoredRecords: 1,
 };
 
-const FINAL_RELAUNCH = { action: 'restoreNetwork', microtaskCount: null, callCountToDeath: 0 };
+const FINAL_RELAUNCH = { action: 'restoreNetwork', microtaskCount: null, remainingCallCount: 0 };
 
 const stepArbitrary = fc.record({
   action: fc.oneof(
@@ -44,7 +44,7 @@ const stepArbitrary = fc.record({
     faults.createStatus(500),
   ),
   microtaskCount: fc.option(fc.nat(MAX_MICROTASK_COUNT), { freq: 2 }),
-  callCountToDeath: fc.oneof(
+  remainingCallCount: fc.oneof(
     { arbitrary: fc.constant(null), weight: 4 },
     { arbitrary: fc.nat(MAX_ADAPTER_CALL_COUNT), weight: 1 },
   ),

@@ -1,7 +1,7 @@
 import { faults } from '../../../test/fakes/fakeFaults';
 import { createContent } from '../../../test/fakes/fakeFileContent';
 import { flushPromises } from '../../../test/support/flushPromises';
-import { launchWithPack, SITE_ID } from './downloadHarness';
+import { launchHarnessWithPack, SITE_ID } from './downloadHarness';
 
 jest.useFakeTimers();
 
@@ -11,7 +11,7 @@ describe('a newer version of an installed pack', () => {
   let oldTour;
 
   beforeEach(async () => {
-    harness = await launchWithPack();
+    harness = await launchHarnessWithPack();
     oldTour = harness.getTour();
     await harness.publishUpdate();
   });
@@ -151,7 +151,7 @@ describe('a newer version of an installed pack', () => {
 
 describe('a second language', () => {
   beforeEach(async () => {
-    harness = await launchWithPack();
+    harness = await launchHarnessWithPack();
     await harness.downloadPack('de');
   });
 

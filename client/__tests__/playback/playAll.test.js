@@ -31,7 +31,7 @@ describe('Play all', () => {
     expect(await app.adapters.location.getAccess()).toBe('undetermined');
   });
 
-  it('gives way to a queued arrival', async () => {
+  it('is superseded by a queued arrival', async () => {
     const app = await launchWithTour();
     await playAll(app);
     await arriveAtStation(app, 'castillo');

@@ -19,7 +19,7 @@ async function renderReadiness(app) {
   return app;
 }
 
-it('passes the file check for a whole pack', async () => {
+it('passes the file check for an intact pack', async () => {
   await renderReadiness(await launchWithPack());
 
   expect(getCheck(/^Guide on this phone: Done/)).toBeVisible();
@@ -35,12 +35,19 @@ it('passes the file check after Repair', async () => {
   expect(getCheck(/^Guide on this phone: Done/)).toBeVisible();
 });
 
+it('passes the location check once access is granted', async () => {
+  await renderReadiness(await launchWithPack());
+
+  await pressButton('Allow location');
+
+  expect(getCheck(/^Precise location: Done/)).toBeVisible();
+});
+
 it('requests location without starting to track', async () => {
   const app = await renderReadiness(await launchWithPack());
 
   await pressButton('Allow location');
 
-  expect(getCheck(/^Precise location: Done/)).toBeVisible();
   expect(app.adapters.location.isTracking()).toBe(false);
 });
 

@@ -30,7 +30,7 @@ describe('first launch', () => {
     expect(getButton('Suggested')).toHaveTextContent(/English/);
   });
 
-  it('speaks the first supported language of the phone', async () => {
+  it('uses the first supported language of the phone', async () => {
     await renderApp(await launchServices(createFakeAdapters({ languageCodes: ['nl', 'de'] })));
 
     expect(getButton('English')).toHaveTextContent(/Englisch/);

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { installFakeTimers } from '../../../test/support/installFakeTimers';
 import { getButton, pressButton } from '../../../test/support/renderApp';
 import { FIRST_TITLE, getHeading, performGesture, renderStationDetail } from './stationHarness';
 
@@ -80,10 +81,7 @@ describe('viewer', () => {
     await screen.findByRole('button', { name: 'Zoom out' });
   }
 
-  beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
-  );
-  afterEach(() => jest.useRealTimers());
+  installFakeTimers();
 
   it('opens at the photo that the carousel shows', async () => {
     await renderStationDetail();

@@ -63,7 +63,7 @@ describe('buttons', () => {
     expect(app.adapters.audio.getRate()).toBe(rate);
   });
 
-  it('adds Pause to the title bar once the picture is scrolled away', async () => {
+  it('adds Pause to the title bar once the image is scrolled away', async () => {
     await renderPlayingStation();
 
     fireEvent.scroll(getHeading('Background'), { nativeEvent: { contentOffset: { y: 900 } } });

@@ -7,9 +7,8 @@ import {
   finishNarration,
   getStation,
   getTulumTour,
-  SITE_ID,
 } from '../../../test/support/launchServices';
-import { getButton, pressButton } from '../../../test/support/renderApp';
+import { getButton, markStationsVisited, pressButton } from '../../../test/support/renderApp';
 import { computeDestination } from '../../src/utils/bearing';
 import {
   advancePlayback,
@@ -24,12 +23,9 @@ import {
 
 const getFirstRow = () => getButton(`1 · ${FIRST_TITLE}`);
 
-/** Marks the first `stationCount` stations visited. */
-function markStationsVisited(app, stationCount) {
-  const stations = getTulumTour(app).stations.slice(0, stationCount);
-  return act(async () =>
-    stations.forEach(({ id }) => app.services.visits.markVisited(SITE_ID, id)),
-  );
+function markFirstStationsVisited(app, stationCount) {
+  const stationIds = getTulumTour(app).stations.map(({ id }) => id);
+  return markStationsVisited(app, stationIds.slice(0, stationCount));
 }
 
 describe('row', () => {
@@ -50,7 +46,7 @@ describe('row', () => {
   it('states that a station is visited', async () => {
     const app = await renderStationList();
 
-    await markStationsVisited(app, 1);
+    await markFirstStationsVisited(app, 1);
 
     expect(getFirstRow()).toHaveTextContent(/Visited · 1:40$/);
   });
@@ -82,7 +78,7 @@ describe('progress header', () => {
   ])('summarizes %d visited stations', async (visitedCount, expectedText) => {
     const app = await renderStationList();
 
-    await markStationsVisited(app, visitedCount);
+    await markFirstStationsVisited(app, visitedCount);
 
     expect(screen.getByText(expectedText)).toBeVisible();
   });
@@ -103,7 +99,7 @@ describe('Play all', () => {
     [16, FIRST_TITLE],
   ])('with %d visited starts at "%s"', async (visitedCount, expectedTitle) => {
     const app = await renderStationList();
-    await markStationsVisited(app, visitedCount);
+    await markFirstStationsVisited(app, visitedCount);
 
     await pressButton('Play all');
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { installFakeTimers } from '../../../test/support/installFakeTimers';
 import { getTulumTour, launchWithPack } from '../../../test/support/launchServices';
 import { pressButton, pressElement } from '../../../test/support/renderApp';
-import { emitFixNear, installFakeTimers, renderTourMap } from './renderTourMap';
+import { emitFixNear, renderTourMap } from './renderTourMap';
 
 installFakeTimers();
 

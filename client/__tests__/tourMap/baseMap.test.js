@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Circle, Overlay, Polygon, Polyline } from 'react-native-maps';
 
+import { installFakeTimers } from '../../../test/support/installFakeTimers';
 import {
   arriveAtStation,
   getStation,
@@ -9,7 +10,7 @@ import {
 } from '../../../test/support/launchServices';
 import { pressButton, pressElement } from '../../../test/support/renderApp';
 import { BaseMap } from '../../src/adapters/BaseMap';
-import { emitFixNear, finishAnimations, installFakeTimers, renderTourMap } from './renderTourMap';
+import { emitFixNear, finishAnimations, renderTourMap } from './renderTourMap';
 
 const mockMapHandle = {
   fitToCoordinates: jest.fn(),

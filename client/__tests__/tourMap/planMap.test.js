@@ -2,16 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { installFakeTimers } from '../../../test/support/installFakeTimers';
 import { getStation, getTulumTour, playStation } from '../../../test/support/launchServices';
 import { pressButton } from '../../../test/support/renderApp';
 import { createPlanProjection, projectCoordinate } from '../../src/utils/planProjection';
-import {
-  emitFixNear,
-  finishAnimations,
-  getTransform,
-  installFakeTimers,
-  renderTourMap,
-} from './renderTourMap';
+import { emitFixNear, finishAnimations, getTransform, renderTourMap } from './renderTourMap';
 
 installFakeTimers();
 

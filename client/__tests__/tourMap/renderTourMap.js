@@ -14,14 +14,6 @@ export async function renderTourMap(app) {
   return renderApp(launchedApp);
 }
 
-/** Runs the calling file's tests on fake timers, which `finishAnimations` advances. */
-export function installFakeTimers() {
-  beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
-  );
-  afterEach(() => jest.useRealTimers());
-}
-
 export const finishAnimations = () =>
   act(async () => jest.advanceTimersByTime(ANIMATION_SETTLE_MS));
 
@@ -39,8 +31,4 @@ export async function emitFixNear(
   const coordinate = computeDestination(getStation(app, stationId), { distanceM, bearingDeg });
   await act(async () => app.adapters.location.emitFix({ ...coordinate, accuracyM }));
   return coordinate;
-}
-
-export function markVisited(app, stationIds) {
-  return act(async () => stationIds.forEach((id) => app.services.visits.markVisited(SITE_ID, id)));
 }

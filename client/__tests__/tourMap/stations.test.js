@@ -1,16 +1,10 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { installFakeTimers } from '../../../test/support/installFakeTimers';
 import { arriveAtStation } from '../../../test/support/launchServices';
-import { pressButton, pressElement } from '../../../test/support/renderApp';
-import {
-  emitFixNear,
-  finishAnimations,
-  getTransform,
-  installFakeTimers,
-  markVisited,
-  renderTourMap,
-} from './renderTourMap';
+import { markStationsVisited, pressButton, pressElement } from '../../../test/support/renderApp';
+import { emitFixNear, finishAnimations, getTransform, renderTourMap } from './renderTourMap';
 
 installFakeTimers();
 
@@ -20,7 +14,7 @@ describe('a visited station', () => {
   it('is announced by its pin', async () => {
     const app = await renderTourMap();
 
-    await markVisited(app, ['castillo']);
+    await markStationsVisited(app, ['castillo']);
 
     expect(screen.getByLabelText('Station 10, El Castillo, visited')).toBeOnTheScreen();
   });
@@ -28,7 +22,7 @@ describe('a visited station', () => {
   it('counts in the top bar', async () => {
     const app = await renderTourMap();
 
-    await markVisited(app, ['castillo']);
+    await markStationsVisited(app, ['castillo']);
 
     expect(screen.getByLabelText('1 of 16 visited')).toBeOnTheScreen();
   });
@@ -88,7 +82,7 @@ describe('Next station card', () => {
   it('skips a visited station', async () => {
     const app = await renderNortheastOfCastillo();
 
-    await markVisited(app, ['castillo']);
+    await markStationsVisited(app, ['castillo']);
 
     expect(screen.getByText('9 · House of the Columns')).toBeOnTheScreen();
   });

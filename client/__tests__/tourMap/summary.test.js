@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { installFakeTimers } from '../../../test/support/installFakeTimers';
 import { finishNarration, getTulumTour, playStation } from '../../../test/support/launchServices';
-import { pressButton } from '../../../test/support/renderApp';
-import { emitFixNear, installFakeTimers, markVisited, renderTourMap } from './renderTourMap';
+import { markStationsVisited, pressButton } from '../../../test/support/renderApp';
+import { emitFixNear, renderTourMap } from './renderTourMap';
 
 installFakeTimers();
 
@@ -11,7 +12,7 @@ const listStationIds = (app) => getTulumTour(app).stations.map(({ id }) => id);
 async function renderFinishedTour({ missedIds }) {
   const app = await renderTourMap();
   await act(() => playStation(app, 'south-gate'));
-  await markVisited(
+  await markStationsVisited(
     app,
     listStationIds(app).filter((id) => !missedIds.includes(id)),
   );
@@ -30,7 +31,7 @@ describe('tour summary', () => {
     const app = await renderTourMap();
     await act(() => playStation(app, 'castillo'));
 
-    await markVisited(app, listStationIds(app));
+    await markStationsVisited(app, listStationIds(app));
 
     expect(screen.queryByText('Tour complete')).toBeNull();
   });
@@ -38,7 +39,7 @@ describe('tour summary', () => {
   it('opens when every station is marked visited manually', async () => {
     const app = await renderTourMap();
 
-    await markVisited(app, listStationIds(app));
+    await markStationsVisited(app, listStationIds(app));
 
     expect(screen.getByText('Tour complete')).toBeOnTheScreen();
   });
