@@ -71,7 +71,7 @@ module.exports = [
   },
   {
     files: ['test/**'],
-    ignores: ['test/e2e/**'],
+    ignores: ['test/{e2e,native,screenshots}/**'],
     languageOptions: { globals: globals.jest },
   },
   { files: ['**/__tests__/**'], ...jestPlugin.configs['flat/recommended'] },

@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-// These packages ship only ES modules, so Babel has to transform them.
-const ESM_PACKAGES = ['p-limit', 'yocto-queue'];
+// These packages resolve to ES modules, so Babel has to transform them.
+const ESM_PACKAGES = ['p-limit', 'yaml', 'yocto-queue'];
 
 const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
   pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),

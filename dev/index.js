@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { AccessibilityInfo } from 'react-native';
 
 import App from '../client/App';
 import { createServices } from '../client/src/services/createServices';
@@ -8,6 +9,9 @@ import { createPreviewStores } from './preview/createPreviewStores';
 import { simulateDisplay } from './preview/display/simulateDisplay';
 import { mountControlPanel } from './preview/panel/mountControlPanel';
 import { parsePreviewOptions } from './preview/parsePreviewOptions';
+
+// react-native-web lacks this method, which moves a phone's screen reader focus.
+AccessibilityInfo.sendAccessibilityEvent = () => {};
 
 const options = parsePreviewOptions(window.location.href);
 const previewStores = createPreviewStores(options);

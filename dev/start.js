@@ -19,7 +19,7 @@ function findLanAddress() {
 const { values: options } = parseArgs({ options: { fixture: { type: 'boolean' } } });
 const serverProcess = {
   name: 'server',
-  command: `node dev/server/index.js --port ${SERVER_PORT}${options.fixture ? ' --fixture' : ''}`,
+  command: `node dev/server/index.js${options.fixture ? ' --fixture' : ''}`,
 };
 
 console.log(`

@@ -3,7 +3,8 @@ import { computeDistanceM } from '@sacbe/pack-format';
 import { createPlaybackStore } from '../../client/src/stores/playbackStore';
 import { createTourStore } from '../../client/src/stores/tourStore';
 import { computeDestination } from '../../client/src/utils/bearing';
-import { createRouteWalker, createWalkStore } from '../preview/walker/routeWalker';
+import { createWalkStore } from '../preview/walker/createWalkStore';
+import { createRouteWalker } from '../preview/walker/routeWalker';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
 import { createServerControls } from './createServerControls';
+import { isNarrationUnfinished } from './isNarrationUnfinished';
 import { validateFontScale } from './parsePreviewOptions';
-import { createRouteWalker, isNarrationUnfinished } from './walker/routeWalker';
+import { createRouteWalker } from './walker/routeWalker';
 
 const PermissionSchema = v.picklist([
   'granted',

@@ -22,29 +22,29 @@ async function closeServer(server) {
 }
 
 /**
- * Returns the development server: the production host for `distDirectory`, behind a proxy that
- * adds a slow link and faults. docs/pack-format.md describes the controls.
+ * Returns the development server: the production host for `outputDirectory`, behind a proxy that
+ * adds a slow link and faults. docs/development.md describes the controls.
  */
-export function createDevServer({ distDirectory }) {
+export function createDevServer({ outputDirectory }) {
   const link = createSlowLink();
-  const updates = createPackUpdates(distDirectory);
+  const updates = createPackUpdates(outputDirectory);
   let fault = NO_FAULT;
 
   const controls = {
-    setLink: link.configure,
+    setLink: link.setLimits,
     setFault(input) {
       fault = parseFault(input);
     },
     publishUpdate: updates.publishUpdate,
     reset() {
-      link.configure({});
+      link.setLimits({});
       fault = NO_FAULT;
       updates.clearUpdates();
     },
   };
 
   const hostServer = http.createServer(
-    express().use(updates.serveUpdatedFile, createHost({ distDirectory })),
+    express().use(updates.serveUpdatedFile, createHost({ outputDirectory })),
   );
 
   async function forwardRequest(request, response) {

@@ -10,7 +10,7 @@ function replaceBody(response, body) {
 
 function createTextResponse(status, contentType, text) {
   const headers = { 'content-type': contentType };
-  return replaceBody({ status, headers, ending: 'complete' }, Buffer.from(text));
+  return replaceBody({ status, headers, termination: 'complete' }, Buffer.from(text));
 }
 
 function flipMiddleByte(body) {
@@ -19,15 +19,15 @@ function flipMiddleByte(body) {
   return corruptBody;
 }
 
-// Each maps the host's `{ status, headers, body, ending }` to the response that the client gets.
+// Each maps the host's `{ status, headers, body, termination }` to the response that the client gets.
 const FAULT_TRANSFORMS = {
   none: (response) => response,
   http_status: (response, { status }) => createTextResponse(status, 'text/plain', `HTTP ${status}`),
   sign_in_page: () => createTextResponse(200, 'text/html; charset=utf-8', SIGN_IN_PAGE),
   short: (response) => replaceBody(response, getFirstHalf(response.body)),
   corrupt: (response) => replaceBody(response, flipMiddleByte(response.body)),
-  reset: (response) => ({ ...response, body: getFirstHalf(response.body), ending: 'reset' }),
-  stall: (response) => ({ ...response, body: getFirstHalf(response.body), ending: 'stall' }),
+  reset: (response) => ({ ...response, body: getFirstHalf(response.body), termination: 'reset' }),
+  stall: (response) => ({ ...response, body: getFirstHalf(response.body), termination: 'stall' }),
 };
 
 const FaultSchema = v.strictObject({

@@ -3,12 +3,13 @@ import { parseArgs } from 'node:util';
 
 import { buildContent, reportContentError } from '@sacbe/server';
 
+import { SERVER_PORT } from '../processes.js';
 import { createDevServer } from './createDevServer.js';
 
 const { values: options } = parseArgs({
   options: {
     fixture: { type: 'boolean' },
-    port: { type: 'string', default: '4000' },
+    port: { type: 'string', default: String(SERVER_PORT) },
   },
 });
 
@@ -18,7 +19,7 @@ const outputDirectory = resolveFromRoot(options.fixture ? 'dev/fixtures/dist' : 
 
 try {
   await buildContent({ contentDirectory, outputDirectory });
-  const server = createDevServer({ distDirectory: outputDirectory });
+  const server = createDevServer({ outputDirectory });
   // With no host it listens on every interface, so that a phone on the same network connects.
   const { port } = await server.listen({ port: Number(options.port) });
   console.log(`Development server: http://localhost:${port}/catalogue.json`);

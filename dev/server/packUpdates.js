@@ -4,16 +4,16 @@ import path from 'node:path';
 import { TOUR_FILE_PATH } from '@sacbe/pack-format';
 import { computeMd5 } from '@sacbe/server';
 
+import { appendFreeBox } from './appendFreeBox.js';
+
 const CATALOGUE_URL = '/catalogue.json';
-// An empty MP4 "free" box, which players skip: it changes a file and keeps it playable.
-const MP4_FREE_BOX = Buffer.from('\0\0\0\x08free');
 
 const encodeJson = (value) => Buffer.from(JSON.stringify(value));
 
-/** Returns an in-memory layer of newer pack versions over the files in `distDirectory`. */
-export function createPackUpdates(distDirectory) {
+/** Returns an in-memory layer of newer pack versions over the files in `outputDirectory`. */
+export function createPackUpdates(outputDirectory) {
   const filesByUrl = new Map();
-  const readBytes = (url) => filesByUrl.get(url) ?? readFileSync(path.join(distDirectory, url));
+  const readBytes = (url) => filesByUrl.get(url) ?? readFileSync(path.join(outputDirectory, url));
   const readJson = (url) => JSON.parse(readBytes(url));
 
   /** Stores `bytes` under a new URL and returns the fields that a manifest gives it. */
@@ -40,7 +40,7 @@ export function createPackUpdates(distDirectory) {
     Object.assign(tourFile, addFile(encodeJson(tour), '.json'));
 
     const audioFile = findFile(audioPath);
-    const audioBytes = Buffer.concat([readBytes(audioFile.url), MP4_FREE_BOX]);
+    const audioBytes = appendFreeBox(readBytes(audioFile.url));
     Object.assign(audioFile, addFile(audioBytes, '.m4a'));
 
     return {
@@ -52,7 +52,7 @@ export function createPackUpdates(distDirectory) {
   }
 
   return {
-    /** Raises every pack's version, with new audio and a "(v2)" title for its first station. */
+    /** Increments every pack's version, with new audio and a "(v2)" title for its first station. */
     publishUpdate() {
       const catalogue = readJson(CATALOGUE_URL);
       catalogue.version += 1;

@@ -11,12 +11,12 @@ export async function fetchHostResponse({ address, port }, request) {
     status: hostResponse.statusCode,
     headers: hostResponse.headers,
     body: await buffer(hostResponse),
-    ending: 'complete',
+    termination: 'complete',
   };
 }
 
-/** Sends a response over `link`. `ending` is 'complete', 'reset' or 'stall'. */
-export async function sendResponse(response, { status, headers, body, ending }, link) {
+/** Sends a response over `link`. `termination` is 'complete', 'reset' or 'stall'. */
+export async function sendResponse(response, { status, headers, body, termination }, link) {
   // A browser would otherwise answer from its cache, which no slow link or fault reaches.
   response.writeHead(status, { ...headers, 'cache-control': 'no-store' });
   for await (const packet of link.transmitBody(body)) {
@@ -26,9 +26,9 @@ export async function sendResponse(response, { status, headers, body, ending }, 
     }
     response.write(packet);
   }
-  if (ending === 'complete') {
+  if (termination === 'complete') {
     response.end();
-  } else if (ending === 'reset') {
+  } else if (termination === 'reset') {
     response.socket.destroySoon();
   }
 }

@@ -61,7 +61,8 @@ export function parseCatalogue(input, catalogueUrl) {
     }
   }
   if (sitesById.size === 0) {
-    return { version, sites: parseDocument('catalogue sites', v.array(SiteSchema), sites) };
+    // Throws the first site's issue. An empty `sites` passes.
+    parseDocument('catalogue sites', v.array(SiteSchema), sites);
   }
   return { version, sites: [...sitesById.values()] };
 }

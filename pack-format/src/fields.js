@@ -12,7 +12,7 @@ const createRangeSchema = (minimum, maximum) =>
 
 export const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
-/** An id names a directory and is a key of stored objects. */
+/** An id names a directory and is a key of stored objects, so `Object`'s properties are reserved. */
 export const IdSchema = v.pipe(
   v.string(),
   v.maxLength(100),
@@ -52,6 +52,7 @@ export const HttpUrlSchema = v.pipe(
   v.regex(/^https?:\/\//, (issue) => `expected an HTTP(S) URL, received ${issue.received}`),
 );
 
+/** Returns '' for an invalid `reference`, which HttpUrlSchema then reports. */
 function resolveUrl(reference, baseUrl) {
   try {
     return new URL(reference, baseUrl).href;

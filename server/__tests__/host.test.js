@@ -10,11 +10,11 @@ let coverUrl;
 beforeAll(async () => {
   content = createFixtureContent();
   const { catalogue } = await content.build();
-  host = createHost({ distDirectory: content.outputDirectory });
+  host = createHost({ outputDirectory: content.outputDirectory });
   coverUrl = `/${catalogue.sites[0].coverImage}`;
 });
 
-afterAll(() => content.dispose());
+afterAll(() => content.removeFiles());
 
 it('serves the catalogue as JSON', async () => {
   const response = await request(host).get('/catalogue.json');

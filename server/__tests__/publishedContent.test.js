@@ -5,7 +5,7 @@ import path from 'node:path';
 import { LANGUAGE_CODES } from '@sacbe/pack-format';
 
 import { buildContent } from '../src/build/buildContent.js';
-import { readBuiltPack } from './support/fixtureContent.js';
+import { readBuiltPack } from './support/readBuiltPack.js';
 
 const contentDirectory = path.join(__dirname, '../../content');
 
@@ -25,7 +25,7 @@ it('has a current pack-versions.json, which `npm run content:release` writes', (
   expect(build.changedKeys).toEqual([]);
 });
 
-it('lists the seven sites', () => {
+it('lists the expected sites', () => {
   expect(build.catalogue.sites.map(({ id, status }) => [id, status])).toEqual([
     ['tulum', 'available'],
     ['chichen-itza', 'coming_soon'],

@@ -15,6 +15,6 @@ if (!existsSync(cataloguePath)) {
 }
 
 const port = Number(process.env.PORT ?? DEFAULT_PORT);
-const server = createHost({ distDirectory: outputDirectory }).listen(port);
+const server = createHost({ outputDirectory }).listen(port);
 await once(server, 'listening');
 console.log(`Serving http://localhost:${server.address().port}/${CATALOGUE_FILE_NAME}`);

@@ -1,11 +1,9 @@
 import { expect, test } from './support/fixtures';
 
-test('airplane mode in the control panel survives a reload', async ({
-  page,
-  openApp,
-  devControls,
-}) => {
-  await openApp({ controls: 'visible' });
+test.use({ previewQuery: { controls: 'visible' } });
+
+test('airplane mode in the control panel survives a reload', async ({ page, app, devControls }) => {
+  await app.openApp();
   await devControls.setOnline(false);
 
   await page.reload();

@@ -31,8 +31,7 @@ for (const { type, expectedMessage } of FAULTS) {
     // Its track is in the middle of the manifest, so others have finished before it fails.
     const station = stations.find(({ id }) => id === 'halach-uinic-house');
     server.setFault({ type, urlPattern: `${station.id}.*m4a` });
-    await app.openSites();
-    await app.openSite('Tulum');
+    await app.openTulum();
     await app.startDownload();
     await expect(app.getText(expectedMessage)).toBeVisible();
     await expect(app.getButton('Start tour')).toBeDisabled();
@@ -50,10 +49,10 @@ for (const { type, expectedMessage } of FAULTS) {
 
 test('an update fetches only the changed track', async ({ page, app, server, stations }) => {
   const updatedStation = { title: `${stations[0].title} (v2)` };
-  await app.installSite('Tulum');
+  await app.installTulum();
   server.publishUpdate();
   await page.reload();
-  await app.openSite('Tulum');
+  await app.pressSiteCard('Tulum');
   await expect(app.getText('Update available')).toBeVisible();
   const audioUrls = recordAudioUrls(page, server);
 

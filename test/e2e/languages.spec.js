@@ -1,20 +1,14 @@
-import strings from '../../client/src/i18n/locales/ja.json';
-import { readTulumStations } from './support/content';
 import { expect, test } from './support/fixtures';
 
-test('the Japanese pack plays offline', async ({ page, app, openApp, distDirectory }) => {
-  const [station] = readTulumStations(distDirectory, 'ja');
-  await openApp();
-  await app.getButton(/^日本語/).click();
-  await page.getByRole('button', { name: strings.download.states.none }).click();
-  await page.getByRole('button', { name: `${strings.download.download} · ` }).click();
-  await expect(app.getButton(strings.siteDetail.startTour)).toBeEnabled();
+test.use({ lang: 'ja' });
+
+test('the Japanese pack plays offline', async ({ app, stations: [station] }) => {
+  await app.installTulum();
   await app.disconnectNetwork();
-  await app.getButton(strings.siteDetail.startTour).click();
-  await expect(app.getText(strings.tourMap.location.waiting)).toBeVisible();
+  await app.startTour();
 
   await app.arriveAtStation(station);
 
-  await expect(app.getButton(strings.player.open.replace('%{title}', station.title))).toBeVisible();
+  await expect(app.getButton(app.t('player.open', { title: station.title }))).toBeVisible();
   expect(station.title).toMatch(/\p{Script=Han}|\p{Script=Hiragana}|\p{Script=Katakana}/u);
 });

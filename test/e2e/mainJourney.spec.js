@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 // Wide enough for the control panel to stand beside the phone.
-test.use({ viewport: { width: 1000, height: 892 } });
+test.use({ viewport: { width: 1000, height: 892 }, previewQuery: { controls: 'visible' } });
 
 test('a visitor hears all 16 stations of Tulum on an offline walk', async ({
   page,
@@ -11,7 +11,7 @@ test('a visitor hears all 16 stations of Tulum on an offline walk', async ({
 }) => {
   test.slow();
   const panel = page.getByRole('complementary', { name: 'Preview controls' });
-  await app.installSite('Tulum', { controls: 'visible' });
+  await app.installTulum();
   await server.block();
   await panel.getByRole('switch', { name: 'Airplane mode' }).check();
   await app.startTour();

@@ -16,7 +16,7 @@ async function measurePinDistance(app) {
 }
 
 test.beforeEach(async ({ app }) => {
-  await app.installSite('Tulum');
+  await app.installTulum();
   await app.startTour();
   // A trial click waits for the camera's first animation to end.
   await app.getPin(CASTILLO).click({ trial: true });
@@ -41,7 +41,7 @@ test('a drag pans the zoomed map', async ({ page, app }) => {
   await expect.poll(getPinY).toBeLessThan(initialY - 100);
 });
 
-test('a tap on a pin offers its story', async ({ app }) => {
+test('a tap on a pin offers its narration', async ({ app }) => {
   await app.getPin(CASTILLO).tap();
   await app.getButton('Play').tap();
 

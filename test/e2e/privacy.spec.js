@@ -78,15 +78,15 @@ test('a whole visit makes only anonymous GET requests for published files', asyn
   app,
   server,
   devControls,
-  distDirectory,
+  outputDirectory,
   stations,
 }) => {
-  const publishedUrls = readdirSync(distDirectory, { recursive: true }).map(
+  const publishedUrls = readdirSync(outputDirectory, { recursive: true }).map(
     (filePath) => new URL(filePath, server.baseUrl).href,
   );
   const requests = recordRequests(context);
 
-  await app.installSite('Tulum');
+  await app.installTulum();
   await takeTourWithFeedback({ page, app, devControls, stations });
   await sendFeedback({ app, devControls });
   await Promise.all([page.waitForResponse(server.catalogueUrl), page.reload()]);
@@ -103,7 +103,7 @@ test('a whole visit makes only anonymous GET requests for published files', asyn
 });
 
 test('an online tour makes no request', async ({ context, page, app, devControls, stations }) => {
-  await app.installSite('Tulum');
+  await app.installTulum();
   const requests = recordRequests(context);
 
   await takeTourWithFeedback({ page, app, devControls, stations });
@@ -122,7 +122,7 @@ test('storage holds no fix or feedback text', async ({ page, app, devControls, s
       expect(await searchStorage(page, text), `entries that include "${text}"`).toEqual([]);
     }
   }
-  await app.installSite('Tulum');
+  await app.installTulum();
 
   await takeTourWithFeedback({ page, app, devControls, stations });
   await expectNothingStored();

@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 
 test('a visitor completes "Ready for your visit?" offline', async ({ page, app }) => {
   const expectCheck = (name) => expect(page.getByRole('status', { name })).toBeVisible();
-  await app.installSite('Tulum');
+  await app.installTulum();
   await app.disconnectNetwork();
   await app.getButton(/^Stations/).click();
   await app.getButton(/^2 · /).click();

@@ -3,17 +3,31 @@ import { expect, test } from './support/fixtures';
 const SAVE_INTERVAL_SEC = 5;
 const SKIP_INTERVAL_SEC = 15;
 
-test('an offline reload mid-story restores the tour', async ({
-  page,
-  app,
-  devControls,
-  stations: [visitedStation, interruptedStation],
-}) => {
-  await app.installSite('Tulum');
+// Each test starts offline, during the second station's narration.
+test.beforeEach(async ({ app, stations: [visitedStation, interruptedStation] }) => {
+  await app.installTulum();
   await app.disconnectNetwork();
   await app.startTour();
   await app.completeStation(visitedStation);
   await app.arriveAtStation(interruptedStation);
+});
+
+test('a relaunch offers the tour without playing it', async ({ page, app, devControls }) => {
+  await page.reload();
+
+  await expect(app.getText('Your walk at Tulum was interrupted')).toBeVisible();
+  expect(await devControls.getPlaybackStatus()).toMatchObject({ isPlaying: false });
+});
+
+test('a relaunch keeps a visited station', async ({ page, app, stations: [visitedStation] }) => {
+  await page.reload();
+  await app.getButton('Continue tour').click();
+
+  await app.expectVisited(visitedStation);
+});
+
+test('a relaunch resumes the narration at its saved position', async ({ page, app, stations }) => {
+  const interruptedStation = stations[1];
   await app.getButton(`Open ${interruptedStation.title}`).click();
   await app.getButton('Forward 15 seconds').click();
   // A seek saves the position too, so playback continues until only a periodic save can be current.
@@ -22,24 +36,13 @@ test('an offline reload mid-story restores the tour', async ({
   await expect.poll(app.getPositionSec).toBeGreaterThan(minPositionSec + SAVE_INTERVAL_SEC);
 
   await page.reload();
+  await app.getButton('Continue tour').click();
+  await app.getButton(`Open ${interruptedStation.title}`).click();
 
-  await test.step('Sites offers the tour in silence', async () => {
-    await expect(app.getText('Your walk at Tulum was interrupted')).toBeVisible();
-    expect(await devControls.getPlaybackStatus()).toMatchObject({ isPlaying: false });
-  });
-
-  await test.step('the visited station is kept', async () => {
-    await app.getButton('Continue tour').click();
-    await app.expectVisited(visitedStation);
-  });
-
-  await test.step('the story resumes at its saved position', async () => {
-    await app.getButton(`Open ${interruptedStation.title}`).click();
-    const seekBar = page.getByRole('slider', { name: 'Position in the story' });
-    const restoredPositionSec = Number(await seekBar.getAttribute('aria-valuenow'));
-    expect(restoredPositionSec).toBeGreaterThanOrEqual(Math.floor(minPositionSec));
-    await app.getButton('Play').click();
-    await app.expectAudioToAdvance(interruptedStation);
-    expect(await app.getPositionSec()).toBeGreaterThan(restoredPositionSec);
-  });
+  const seekBar = page.getByRole('slider', { name: 'Position in the story' });
+  const restoredPositionSec = Number(await seekBar.getAttribute('aria-valuenow'));
+  expect(restoredPositionSec).toBeGreaterThanOrEqual(Math.floor(minPositionSec));
+  await app.getButton('Play').click();
+  await app.expectAudioToAdvance(interruptedStation);
+  expect(await app.getPositionSec()).toBeGreaterThan(restoredPositionSec);
 });

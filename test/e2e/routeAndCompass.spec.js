@@ -15,54 +15,64 @@ function countRouteShapes(page, hexColor) {
     );
 }
 
-test('a visitor finds the next station offline', async ({ page, app, devControls, stations }) => {
-  const nextStationCard = app.getButton(/^Next station/);
-  const locationDot = page.getByRole('img', { name: 'Your location' });
-  const expectArrowRotation = (rotationDeg) =>
-    expect(page.getByTestId('compass-arrow')).toHaveAttribute(
-      'style',
-      new RegExp(`rotate\\(${rotationDeg}deg\\)`),
-    );
-  await app.installSite('Tulum');
+async function expectArrowRotation(page, rotationDeg) {
+  await expect(page.getByTestId('compass-arrow')).toHaveAttribute(
+    'style',
+    new RegExp(`rotate\\(${rotationDeg}deg\\)`),
+  );
+}
+
+const getNextStationCard = (app) => app.getButton(/^Next station/);
+
+// Each test starts offline, 60 m west of the first station.
+test.beforeEach(async ({ app, stations }) => {
+  await app.installTulum();
   await app.disconnectNetwork();
   await app.startTour();
+  await app.emitFix(computeDestination(stations[0], { distanceM: 60, bearingDeg: 270 }));
+  await expect(getNextStationCard(app)).toHaveAccessibleName(/1 · .+ 60\sm east$/);
+});
 
-  await test.step('the plan is drawn from the pack', async () => {
-    const plan = page.getByRole('img', { name: 'Site plan' });
-    await expect(plan).not.toHaveJSProperty('naturalWidth', 0);
-  });
+test('the plan is drawn from the pack', async ({ page }) => {
+  const plan = page.getByRole('img', { name: 'Site plan' });
 
-  await test.step('the arrow is north-up with no compass reading', async () => {
-    await app.emitFix(computeDestination(stations[0], { distanceM: 60, bearingDeg: 270 }));
-    await expect(nextStationCard).toHaveAccessibleName(/1 · .+ 60\sm east$/);
-    await expectArrowRotation(90);
-  });
+  await expect(plan).not.toHaveJSProperty('naturalWidth', 0);
+});
 
-  await test.step('the arrow turns with the compass', async () => {
-    await devControls.emitHeading(60);
-    await expectArrowRotation(30);
-  });
+test('the arrow turns from north-up with the first heading', async ({ page, devControls }) => {
+  await expectArrowRotation(page, 90);
 
-  await test.step('a tap on the card frames the visitor with the station', async () => {
-    await nextStationCard.click();
-    await expect(app.getButton('Recentre and follow me')).toBeVisible();
-    await expect(app.getPin(stations.at(-1))).not.toBeInViewport();
-    await expect(app.getPin(stations[0])).toBeInViewport();
-    await expect(locationDot).toBeInViewport();
-  });
+  await devControls.emitHeading(60);
 
-  await test.step('the whole-site button shows every pin', async () => {
-    await app.getButton('Show the whole site').click();
-    for (const station of stations) await expect(app.getPin(station)).toBeInViewport();
-  });
+  await expectArrowRotation(page, 30);
+});
 
-  await test.step('the route turns from dotted to solid where walked', async () => {
-    const countDots = () => countRouteShapes(page, colors.primary);
-    const countSegments = () => countRouteShapes(page, colors.success);
-    const initialDotCount = await countDots();
-    expect(await countSegments()).toBe(0);
-    await app.arriveAtStation(stations[1]);
-    await expect.poll(countSegments).toBeGreaterThan(0);
-    await expect.poll(countDots).toBeLessThan(initialDotCount);
-  });
+test('a tap on the card frames the visitor with the station', async ({ page, app, stations }) => {
+  await getNextStationCard(app).click();
+
+  await expect(app.getButton('Recentre and follow me')).toBeVisible();
+  await expect(app.getPin(stations.at(-1))).not.toBeInViewport();
+  await expect(app.getPin(stations[0])).toBeInViewport();
+  await expect(page.getByRole('img', { name: 'Your location' })).toBeInViewport();
+});
+
+test('the whole-site button shows every pin', async ({ app, stations }) => {
+  await getNextStationCard(app).click();
+  await expect(app.getPin(stations.at(-1))).not.toBeInViewport();
+
+  await app.getButton('Show the whole site').click();
+
+  for (const station of stations) await expect(app.getPin(station)).toBeInViewport();
+});
+
+test('the route turns from dotted to solid where walked', async ({ page, app, stations }) => {
+  const countDots = () => countRouteShapes(page, colors.primary);
+  const countSegments = () => countRouteShapes(page, colors.success);
+  const initialDotCount = await countDots();
+  expect(await countSegments()).toBe(0);
+
+  await app.arriveAtStation(stations[1]);
+
+  await expect.poll(countSegments).toBeGreaterThan(0);
+  await expect.poll(countDots).toBeLessThan(initialDotCount);
 });

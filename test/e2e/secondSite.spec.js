@@ -6,7 +6,7 @@ import { buildContent } from '@sacbe/server';
 
 import { expect, test as baseTest } from './support/fixtures';
 
-const SOURCE_DIRECTORIES = ['content', 'dev/fixtures/content'];
+const SITE_DIRECTORIES = ['content/tulum', 'dev/fixtures/content/sample-ruins'];
 const SAMPLE_STATIONS = [
   { id: 'gate', order: 1 },
   { id: 'plaza', order: 2 },
@@ -14,15 +14,16 @@ const SAMPLE_STATIONS = [
 ];
 
 const test = baseTest.extend({
-  /** The real content with the fixture site's directory copied beside it. */
+  /** Tulum with the fixture site's directory copied beside it. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
-  async distDirectory({}, provide, { config }) {
+  async outputDirectory({}, provide, { config }) {
     const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'sacbe-second-site-'));
     const contentDirectory = path.join(temporaryDirectory, 'content');
     const outputDirectory = path.join(temporaryDirectory, 'dist');
-    for (const directory of SOURCE_DIRECTORIES) {
+    for (const directory of SITE_DIRECTORIES) {
       const sourceDirectory = path.join(path.dirname(config.configFile), directory);
-      await cp(sourceDirectory, contentDirectory, { recursive: true });
+      const siteDirectory = path.join(contentDirectory, path.basename(directory));
+      await cp(sourceDirectory, siteDirectory, { recursive: true });
     }
     await buildContent({ contentDirectory, outputDirectory });
     await provide(outputDirectory);
@@ -33,7 +34,7 @@ const test = baseTest.extend({
 test('a site added from content files alone can be toured', async ({ app, devControls }) => {
   await app.openSites();
   await expect(app.getButton(/ Available$/)).toHaveText([/Tulum/, /Sample Ruins/]);
-  await app.openSite('Sample Ruins');
+  await app.pressSiteCard('Sample Ruins');
   await app.startDownload();
   await expect(app.getText('Ready offline')).toBeVisible();
   await app.disconnectNetwork();

@@ -3,7 +3,7 @@ import { dispatchTouchStrokes, getCentrePoint } from './support/gestures';
 
 test.beforeEach(async ({ page, app }) => {
   await app.openSites();
-  await app.openSite('Cobá');
+  await app.pressSiteCard('Cobá');
   await expect(page.getByRole('dialog')).toContainText('This guide is still being made.');
   // A trial click waits for the opening animation to end.
   await app.getButton('Close').click({ trial: true });

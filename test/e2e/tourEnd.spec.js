@@ -1,12 +1,12 @@
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app }) => {
-  await app.installSite('Tulum');
+  await app.installTulum();
   await app.disconnectNetwork();
   await app.startTour();
 });
 
-test('the summary offers the missed stories after the final station', async ({
+test('the summary offers the missed stations after the final station', async ({
   app,
   devControls,
   stations,

@@ -2,23 +2,24 @@ import { test } from './fixtures';
 
 async function changeLanguage(app, nativeName) {
   await app.pressTab('tabs.settings');
-  await app.pressButton('settings.language');
-  await app.getButton(nativeName).click();
+  await app.pressButtonContaining('settings.language');
+  await app.getButton(new RegExp(`^${nativeName}`)).click();
 }
 
-test('tabs @main', async ({ app, page }) => {
+test('tabs @main', async ({ app, page, tour }) => {
   await app.openSites();
   await app.pressTab('tabs.downloads');
   await app.captureScreen('downloads-empty');
   await app.pressTab('tabs.sites');
-  await app.pressButton('sites.available');
-  await app.downloadSite();
-  await app.pressBack();
+  await app.pressSiteCard(tour.siteName);
+  await app.startDownload();
+  await app.waitForText('download.states.downloaded');
+  await app.pressButton('common.back');
   await app.pressTab('tabs.downloads');
   await app.captureScreen('downloads-one-pack');
   await app.pressTab('tabs.settings');
   await app.captureScreen('settings');
-  await app.pressButton('settings.aboutHint');
+  await app.pressButtonContaining('settings.aboutHint');
   await app.captureScreen('about');
   await page.getByText('Ionicons').scrollIntoViewIfNeeded();
   await app.captureScreen('about-credits');
@@ -27,7 +28,7 @@ test('tabs @main', async ({ app, page }) => {
 test('language list', async ({ app }) => {
   await app.openSites();
   await app.pressTab('tabs.settings');
-  await app.pressButton('settings.language');
+  await app.pressButtonContaining('settings.language');
   await app.captureScreen('language-from-settings');
 });
 
@@ -35,30 +36,33 @@ test.describe('with a French pack', () => {
   test.use({ lang: 'fr', locale: 'fr-FR' });
 
   test('change to Japanese', async ({ app, page }) => {
-    await app.openInstalledSite();
-    await app.pressBack();
+    await app.installTulum();
+    await app.pressButton('common.back');
     await changeLanguage(app, '日本語');
     await page.getByRole('tab').first().click();
-    await app.getButton('トゥルム').click();
+    await app.pressSiteCard('トゥルム');
     await app.captureScreen('site-other-language-installed');
   });
 
   test('several packs', async ({ app, page, server }) => {
-    await app.openInstalledSite();
-    await app.pressBack();
+    await app.installTulum();
+    await app.pressButton('common.back');
     server.setLink({ bitsPerSecond: 2_000_000 });
     await changeLanguage(app, 'Español');
     await app.getButton(/Descargar/).click();
     await page.getByRole('button').first().click();
     await app.getButton(/Idioma/).click();
-    await app.getButton('English').click();
+    await app.getButton(/^English/).click();
     await app.captureScreen('settings-pack-prompt');
-    await app.getButton('Download English pack').click();
+    await app.getButton(/^Download English pack/).click();
     await app.captureScreen('site-queued');
     await app.getButton('Back').click();
     await page.getByRole('tab', { name: 'Downloads' }).click();
     await app.captureScreen('downloads-several-packs');
-    await app.getButton('Delete Tulum').click();
+    await app
+      .getButton(/^Delete Tulum/)
+      .last()
+      .click();
     await app.captureScreen('downloads-delete-confirmation');
   });
 });
@@ -66,14 +70,14 @@ test.describe('with a French pack', () => {
 test('reset visited', async ({ app }) => {
   await app.openSites();
   await app.pressTab('tabs.settings');
-  await app.pressButton('settings.resetVisited');
+  await app.pressButtonContaining('settings.resetVisited');
   await app.captureScreen('settings-reset-confirmation');
 });
 
 test('feedback @main', async ({ app, page, devControls }) => {
   await app.openSites();
   await app.pressTab('tabs.settings');
-  await app.pressButton('settings.feedbackHint');
+  await app.pressButtonContaining('settings.feedbackHint');
   await app.captureScreen('feedback-empty');
   await page.getByRole('radio').nth(3).click();
   await page.getByRole('textbox').fill('Tulum');
@@ -87,7 +91,7 @@ test('feedback @main', async ({ app, page, devControls }) => {
   await app.captureScreen('feedback-composer-opened');
 });
 
-test('error boundary', async ({ app, page }) => {
+test('error boundary', async ({ app, page, tour }) => {
   await app.openSites();
   await app.waitForText('sites.available');
   // Makes the next render of a number throw, and keeps React's report of it out of the console.
@@ -95,6 +99,6 @@ test('error boundary', async ({ app, page }) => {
     Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: null });
     console.error = () => {};
   });
-  await app.pressButton('sites.available');
+  await app.pressSiteCard(tour.siteName);
   await app.captureScreen('error-boundary');
 });

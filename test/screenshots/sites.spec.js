@@ -2,15 +2,16 @@ import { test } from './fixtures';
 
 const STALLED_AUDIO = { type: 'stall', urlPattern: 'cove.*m4a' };
 
-test('first launch to download @main', async ({ app, server }) => {
-  await app.openWelcome();
+test('first launch to download @main', async ({ app, server, tour }) => {
+  await app.openApp();
+  await app.waitForText('language.title');
   await app.captureScreen('language-first-launch');
-  await app.pressButton('language.suggested');
+  await app.pressButtonContaining('language.suggested');
   await app.captureScreen('sites-loaded');
-  await app.pressButton('sites.available');
+  await app.pressSiteCard(tour.siteName);
   await app.captureScreen('site-none');
   server.setFault(STALLED_AUDIO);
-  await app.pressButton('download.download');
+  await app.startDownload();
   await app.captureScreen('site-downloading');
   await app.pressButton('download.pause');
   await app.captureScreen('site-paused');
@@ -32,14 +33,14 @@ test('site list without a catalogue', async ({ app, server, devControls }) => {
 
 test('coming soon', async ({ app }) => {
   await app.openSites();
-  await app.getButton('Uxmal').click();
+  await app.pressSiteCard('Uxmal');
   await app.captureScreen('sites-coming-soon-sheet');
   await app.pressButton('common.close');
   await app.captureScreen('sites-scrolled');
 });
 
 test('offline relaunch during a tour', async ({ app, page, server, devControls }) => {
-  await app.openInstalledSite();
+  await app.installTulum();
   await app.startTour();
   await devControls.setOnline(false);
   await server.block();
@@ -49,9 +50,9 @@ test('offline relaunch during a tour', async ({ app, page, server, devControls }
 });
 
 test('download failures', async ({ app, server, devControls }) => {
-  await app.openSiteDetail();
+  await app.openTulum();
   await devControls.setFreeSpaceBytes(1_000_000);
-  await app.pressButton('download.download');
+  await app.startDownload();
   await app.captureScreen('site-failed-storage');
   await devControls.setFreeSpaceBytes(1_000_000_000);
   for (const type of ['sign_in_page', 'http_status', 'corrupt', 'reset', 'stall']) {
@@ -64,13 +65,13 @@ test('download failures', async ({ app, server, devControls }) => {
   await app.captureScreen('site-paused-offline');
 });
 
-test('update', async ({ app, page, server }) => {
-  await app.openInstalledSite();
-  await server.publishUpdate();
+test('update', async ({ app, page, server, tour }) => {
+  await app.installTulum();
+  server.publishUpdate();
   await page.reload();
   await app.waitForText('download.states.outdated');
   await app.captureScreen('sites-outdated');
-  await app.pressButton('sites.available');
+  await app.pressSiteCard(tour.siteName);
   await app.captureScreen('site-outdated');
 });
 
@@ -81,15 +82,15 @@ test('no pack in the interface language', async ({ app, page, server }) => {
     delete json.sites[0].packs.en;
     await route.fulfill({ response, json });
   });
-  await app.openSiteDetail();
+  await app.openTulum();
   await app.captureScreen('site-no-pack');
   await app.pressButton('download.chooseLanguage');
   await app.captureScreen('site-no-pack-languages');
 });
 
 test('readiness check @main', async ({ app }) => {
-  await app.openInstalledSite();
-  await app.pressButton('readiness.title');
+  await app.installTulum();
+  await app.pressButtonContaining('readiness.title');
   await app.captureScreen('readiness-pending');
   await app.pressButton('readiness.location.allow');
   await app.pressButton('readiness.sound.play');

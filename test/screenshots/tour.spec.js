@@ -1,22 +1,22 @@
 import { test } from './fixtures';
 
-const OPEN_GROUND = { lat: 20.2158, lng: -87.4292, accuracyM: 12 };
-const CANCUN = { lat: 21.16, lng: -86.85, accuracyM: 12 };
+const FIX_BETWEEN_STATIONS = { lat: 20.2158, lng: -87.4292, accuracyM: 12 };
+const FIX_FAR_FROM_SITE = { lat: 21.16, lng: -86.85, accuracyM: 12 };
 
 async function markStationsVisited(app, stationCount) {
-  await app.pressButton('siteDetail.stationsHint');
+  await app.pressButtonContaining('siteDetail.stationsHint');
   await app.getButton(/^1 · /).click();
   for (let stationNumber = 1; stationNumber <= stationCount; stationNumber += 1) {
     await app.pressButton('station.markVisited');
-    if (stationNumber < stationCount) await app.pressExactButton('station.next');
+    if (stationNumber < stationCount) await app.pressButton('station.next');
   }
-  await app.pressBack();
+  await app.pressButton('common.back');
 }
 
-test('tour in progress @main', async ({ app, page, devControls }) => {
-  await app.openInstalledSite();
+test('tour in progress @main', async ({ app, devControls }) => {
+  await app.installTulum();
   await markStationsVisited(app, 8);
-  await app.pressBack();
+  await app.pressButton('common.back');
   await app.startTour();
   await app.captureScreen('map-waiting-for-fix');
   await devControls.jumpToStation('columns-house');
@@ -24,41 +24,39 @@ test('tour in progress @main', async ({ app, page, devControls }) => {
   await app.captureScreen('map-playing');
   await devControls.jumpToStation('castillo');
   await app.captureScreen('map-queued-toast');
-  await app.pressButton('player.playNow');
-  await app.getButton(/\b10\b.*[,、]/).dispatchEvent('click');
+  await app.pressButtonContaining('player.playNow');
+  await app.getPin({ order: 10 }).dispatchEvent('click');
   await app.captureScreen('map-pin-preview');
-  await app.pressExactButton('tourMap.preview.open');
+  await app.pressButton('tourMap.preview.open');
   await app.captureScreen('station-playing');
-  await page
-    .getByRole('heading', { name: app.t('station.sections.significance') })
-    .scrollIntoViewIfNeeded();
+  await app.getHeading(app.t('station.sections.significance')).scrollIntoViewIfNeeded();
   await app.captureScreen('station-sections');
-  await app.pressExactButton('transcript.title');
+  await app.pressButton('transcript.title');
   await app.captureScreen('station-transcript');
-  await app.pressBack();
-  await app.pressButton('photos.open');
+  await app.pressButton('common.back');
+  await app.pressButtonContaining('photos.open');
   await app.captureScreen('station-photo-viewer');
   await app.pressButton('common.close');
-  await app.pressBack();
+  await app.pressButton('common.back');
   await app.pressButton('tourMap.stationList');
   await app.captureScreen('station-list-playing');
 });
 
 test('location denied @main', async ({ app, devControls }) => {
-  await app.openInstalledSite();
+  await app.installTulum();
   await devControls.setLocationPermission('denied');
   await app.pressButton('siteDetail.startTour');
   await app.captureScreen('map-denied');
 });
 
 test('location banners', async ({ app, devControls }) => {
-  await app.openInstalledSite();
+  await app.installTulum();
   await app.startTour();
-  await devControls.emitLocationFix(CANCUN);
+  await devControls.emitLocationFix(FIX_FAR_FROM_SITE);
   await app.captureScreen('map-far-from-site');
-  await devControls.emitLocationFix(OPEN_GROUND);
+  await devControls.emitLocationFix(FIX_BETWEEN_STATIONS);
   await app.captureScreen('map-idle');
-  await devControls.emitLocationFix({ ...OPEN_GROUND, accuracyM: 55 });
+  await devControls.emitLocationFix({ ...FIX_BETWEEN_STATIONS, accuracyM: 55 });
   await app.captureScreen('map-weak-signal');
   for (const permission of ['approximate', 'services_off']) {
     await devControls.setLocationPermission(permission);
@@ -67,18 +65,18 @@ test('location banners', async ({ app, devControls }) => {
 });
 
 test('all visited', async ({ app }) => {
-  await app.openInstalledSite();
+  await app.installTulum();
   await markStationsVisited(app, 16);
   await app.captureScreen('station-list-all-visited');
-  await app.pressBack();
+  await app.pressButton('common.back');
   await app.pressButton('siteDetail.startTour');
   await app.captureScreen('map-all-visited');
 });
 
 test('end of a tour with missed stations @main', async ({ app, devControls }) => {
-  await app.openInstalledSite();
+  await app.installTulum();
   await markStationsVisited(app, 12);
-  await app.pressBack();
+  await app.pressButton('common.back');
   await app.startTour();
   await devControls.jumpToStation('south-gate');
   await devControls.skipToNarrationEnd();
@@ -86,13 +84,13 @@ test('end of a tour with missed stations @main', async ({ app, devControls }) =>
   await app.captureScreen('map-summary-missed');
 });
 
-test('first and last station', async ({ app, page }) => {
-  await app.openInstalledSite();
-  await app.pressButton('siteDetail.stationsHint');
+test('first and last station', async ({ app }) => {
+  await app.installTulum();
+  await app.pressButtonContaining('siteDetail.stationsHint');
   await app.captureScreen('station-list');
   await app.getButton(/^1 · /).click();
   await app.captureScreen('station-first');
-  const nextButton = page.getByRole('button', { name: 'Next', exact: true });
+  const nextButton = app.getButton('Next');
   while (await nextButton.isEnabled()) await nextButton.click();
   await app.captureScreen('station-last');
 });
@@ -103,10 +101,10 @@ test('audio that fails to load', async ({ app, page }) => {
     URL.createObjectURL = (blob) =>
       createObjectURL(blob.type.startsWith('audio/') ? new Blob(['not audio']) : blob);
   });
-  await app.openInstalledSite();
-  await app.pressButton('siteDetail.stationsHint');
+  await app.installTulum();
+  await app.pressButtonContaining('siteDetail.stationsHint');
   await app.getButton(/^2 · /).click();
-  await app.pressExactButton('player.play');
+  await app.pressButton('player.play');
   await app.waitForText('station.failure.unknown');
   await app.captureScreen('station-audio-failure');
 });

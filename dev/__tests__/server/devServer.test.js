@@ -10,7 +10,7 @@ import { createDevServer } from '../../server/createDevServer.js';
 
 const contentDirectory = path.join(__dirname, '../../fixtures/content');
 
-let distDirectory;
+let outputDirectory;
 let server;
 let baseUrl;
 let catalogueUrl;
@@ -29,9 +29,9 @@ async function fetchPack() {
 }
 
 beforeAll(async () => {
-  distDirectory = mkdtempSync(path.join(tmpdir(), 'sacbe-dist-'));
-  await buildContent({ contentDirectory, outputDirectory: distDirectory });
-  server = createDevServer({ distDirectory });
+  outputDirectory = mkdtempSync(path.join(tmpdir(), 'sacbe-dist-'));
+  await buildContent({ contentDirectory, outputDirectory });
+  server = createDevServer({ outputDirectory });
   ({ baseUrl, catalogueUrl } = await server.listen());
   originalPack = await fetchPack();
   audioFile = originalPack.files.find((file) => file.path === 'audio/gate.m4a');
@@ -41,7 +41,7 @@ afterEach(() => server.reset());
 
 afterAll(async () => {
   await server.close();
-  rmSync(distDirectory, { recursive: true });
+  rmSync(outputDirectory, { recursive: true });
 });
 
 describe('proxy', () => {

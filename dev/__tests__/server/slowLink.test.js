@@ -31,13 +31,13 @@ it('has no limit by default', async () => {
 });
 
 it('limits a body to bitsPerSecond', async () => {
-  link.configure({ bitsPerSecond: 1_000_000 });
+  link.setLimits({ bitsPerSecond: 1_000_000 });
 
   expect(await measureFakeTimeMs(receiveBody())).toBe(1000);
 });
 
 it('shares bitsPerSecond between concurrent bodies', async () => {
-  link.configure({ bitsPerSecond: 1_000_000 });
+  link.setLimits({ bitsPerSecond: 1_000_000 });
 
   const bodies = Promise.all([receiveBody(), receiveBody(), receiveBody()]);
 
@@ -45,17 +45,17 @@ it('shares bitsPerSecond between concurrent bodies', async () => {
 });
 
 it('lifts the limit for a body under way', async () => {
-  link.configure({ bitsPerSecond: 1_000_000 });
+  link.setLimits({ bitsPerSecond: 1_000_000 });
   const body = receiveBody();
   await jest.advanceTimersByTimeAsync(90);
 
-  link.configure({ bitsPerSecond: null });
+  link.setLimits({ bitsPerSecond: null });
 
   expect(await measureFakeTimeMs(body)).toBe(100);
 });
 
 it('overlaps the latency of concurrent requests', async () => {
-  link.configure({ latencyMs: 150 });
+  link.setLimits({ latencyMs: 150 });
 
   const latencies = Promise.all([link.waitForLatency(), link.waitForLatency()]);
 

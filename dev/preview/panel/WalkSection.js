@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { isNarrationUnfinished } from '../walker/routeWalker';
+import { isNarrationUnfinished } from '../isNarrationUnfinished';
 import { ChoiceField } from './fields';
 import { usePreview } from './usePreview';
 

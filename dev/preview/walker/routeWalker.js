@@ -1,7 +1,7 @@
 import { computeDistanceM } from '@sacbe/pack-format';
-import { createStore } from 'zustand/vanilla';
 
 import { computeBearingDeg, computeDestination } from '../../../client/src/utils/bearing';
+import { isNarrationUnfinished } from '../isNarrationUnfinished';
 import { createWaypoints } from './createWaypoints';
 
 const FIX_INTERVAL_MS = 500;
@@ -9,22 +9,6 @@ const WALKING_SPEED_M_PER_SEC = 1.4;
 const BEST_ACCURACY_M = 5;
 // A trigger needs two consecutive fixes in range. The others allow for GPS noise.
 const MIN_FIX_COUNT_AT_STATION = 4;
-
-/** Returns true while the player holds a narration that has yet to end. */
-export function isNarrationUnfinished({ status }) {
-  return ['loading', 'playing', 'paused'].includes(status);
-}
-
-/** Creates the walker's observable state. `station` is the one it is at or heading for. */
-export function createWalkStore() {
-  return createStore(() => ({
-    isRunning: false,
-    isAtStation: false,
-    station: null,
-    speedMultiplier: 4,
-    gpsNoiseM: 0,
-  }));
-}
 
 /** Creates a simulated visitor who follows the active tour's route and listens at each station. */
 export function createRouteWalker({ location, appStores, walkStore }) {

@@ -8,7 +8,7 @@ beforeEach(() => {
   content = createFixtureContent();
 });
 
-afterEach(() => content.dispose());
+afterEach(() => content.removeFiles());
 
 const EXIF_ROTATE_90 = 6;
 

@@ -10,7 +10,7 @@ beforeEach(() => {
   content = createFixtureContent();
 });
 
-afterEach(() => content.dispose());
+afterEach(() => content.removeFiles());
 
 describe('catalogue', () => {
   it('describes the site', async () => {

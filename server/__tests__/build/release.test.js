@@ -6,7 +6,7 @@ beforeEach(() => {
   content = createFixtureContent();
 });
 
-afterEach(() => content.dispose());
+afterEach(() => content.removeFiles());
 
 const VERSIONS_FILE = '../pack-versions.json';
 

@@ -6,7 +6,7 @@ beforeEach(() => {
   content = createFixtureContent();
 });
 
-afterEach(() => content.dispose());
+afterEach(() => content.removeFiles());
 
 const createProblem = (file, field, message) => ({
   file,

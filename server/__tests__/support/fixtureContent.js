@@ -5,24 +5,10 @@ import path from 'node:path';
 import { buildContent, releaseContent } from '../../src/build/buildContent.js';
 import { computeMd5 } from '../../src/content/computeMd5.js';
 import { readSites } from '../../src/content/readSites.js';
+import { readBuiltPack } from './readBuiltPack.js';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../../dev/fixtures/content');
 const SITE_ID = 'sample-ruins';
-
-const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
-
-/** Follows the catalogue in `outputDirectory` to one pack, as the app does. */
-export function readBuiltPack(outputDirectory, siteId, lang) {
-  const { sites } = readJson(path.join(outputDirectory, 'catalogue.json'));
-  const entry = sites.find((site) => site.id === siteId).packs[lang];
-  const manifestPath = path.join(outputDirectory, entry.manifestUrl);
-  const manifest = readJson(manifestPath);
-  const readFile = (packPath) => {
-    const { url } = manifest.files.find((file) => file.path === packPath);
-    return readFileSync(path.join(manifestPath, '..', url));
-  };
-  return { entry, manifest, readFile, tour: JSON.parse(readFile('tour.json')) };
-}
 
 /** Copies the fixture site to a temporary directory. File arguments are relative to the site. */
 export function createFixtureContent() {
@@ -69,6 +55,6 @@ export function createFixtureContent() {
         .map((entry) => path.join(entry.parentPath, entry.name))
         .map((file) => `${path.relative(outputDirectory, file)} ${computeMd5(readFileSync(file))}`)
         .sort(),
-    dispose: () => rmSync(rootDirectory, { recursive: true }),
+    removeFiles: () => rmSync(rootDirectory, { recursive: true }),
   };
 }

@@ -3,7 +3,7 @@ import { readSites } from '../content/readSites.js';
 import { createCatalogue, hashCatalogueSources } from './createCatalogue.js';
 import { createManifestFile, createPacks } from './createPacks.js';
 import { getImageFile } from './outputFiles.js';
-import { raisePackVersions, readPackVersions, writePackVersions } from './packVersions.js';
+import { incrementPackVersions, readPackVersions, writePackVersions } from './packVersions.js';
 import { writeOutput } from './writeOutput.js';
 
 const INITIAL_VERSION = 1;
@@ -39,14 +39,14 @@ function writeContent({ sites, packs, versions }, outputDirectory) {
  */
 export async function buildContent({ contentDirectory, outputDirectory }) {
   const content = await loadContent(contentDirectory);
-  const { changedKeys } = raisePackVersions(content);
+  const { changedKeys } = incrementPackVersions(content);
   return { catalogue: writeContent(content, outputDirectory), changedKeys };
 }
 
-/** Records a higher version for whatever changed, then builds as `buildContent` does. */
+/** Increments and saves the version of each changed key, then builds as `buildContent` does. */
 export async function releaseContent({ contentDirectory, outputDirectory }) {
   const content = await loadContent(contentDirectory);
-  const { versions, changedKeys } = raisePackVersions(content);
+  const { versions, changedKeys } = incrementPackVersions(content);
   writePackVersions(contentDirectory, versions);
   return { catalogue: writeContent({ ...content, versions }, outputDirectory), changedKeys };
 }

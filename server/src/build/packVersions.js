@@ -20,12 +20,12 @@ export function writePackVersions(contentDirectory, versions) {
 }
 
 /**
- * Raises each record of `versions` whose source hash changed. Returns `{ versions, changedKeys }`.
- * The record of a removed pack stays, so that its version cannot fall if the pack returns.
+ * Increments each record of `versions` whose source hash changed. Returns `{ versions, changedKeys }`.
+ * The record of a removed pack stays, so that its version cannot decrease if the pack returns.
  */
-export function raisePackVersions({ versions, packs, catalogueHash }) {
+export function incrementPackVersions({ versions, packs, catalogueHash }) {
   const changedKeys = [];
-  const raiseVersion = (key, record, sourceHash) => {
+  const incrementVersion = (key, record, sourceHash) => {
     if (record?.sourceHash === sourceHash) {
       return record;
     }
@@ -35,8 +35,8 @@ export function raisePackVersions({ versions, packs, catalogueHash }) {
 
   const packRecords = { ...versions.packs };
   for (const { key, sourceHash } of packs) {
-    packRecords[key] = raiseVersion(key, packRecords[key], sourceHash);
+    packRecords[key] = incrementVersion(key, packRecords[key], sourceHash);
   }
-  const catalogue = raiseVersion('catalogue', versions.catalogue, catalogueHash);
+  const catalogue = incrementVersion('catalogue', versions.catalogue, catalogueHash);
   return { versions: { catalogue, packs: packRecords }, changedKeys };
 }

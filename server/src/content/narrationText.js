@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { computeJsonSha256 } from './computeJsonSha256.js';
 
 /**
  * Splits `narration` (one sentence a line, an empty line between paragraphs) into
@@ -13,7 +13,5 @@ export function splitNarration(narration) {
 
 /** Returns the SHA-256 of the sentences in `narration`, ignoring line endings and edge whitespace. */
 export function hashNarration(narration) {
-  return createHash('sha256')
-    .update(JSON.stringify(splitNarration(narration)))
-    .digest('hex');
+  return computeJsonSha256(splitNarration(narration));
 }

@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 
 import * as v from 'valibot';
 import { parse } from 'yaml';
@@ -54,12 +54,4 @@ export function readContentFile(file, schema, problems) {
     problems.push({ file, field: getFieldName(issue), message: issue.message });
   }
   return { file, value: result.typed ? result.output : null };
-}
-
-/** Returns the sorted names of the subdirectories of `directory`, without hidden ones. */
-export function listSubdirectories(directory) {
-  return readdirSync(directory, { withFileTypes: true })
-    .filter((entry) => entry.isDirectory() && !entry.name.startsWith('.'))
-    .map((entry) => entry.name)
-    .sort();
 }

@@ -6,7 +6,8 @@ import * as v from 'valibot';
 
 import { findDuplicates } from './findDuplicates.js';
 import { findLayoutProblems } from './findLayoutProblems.js';
-import { listSubdirectories, readContentFile } from './readContentFile.js';
+import { listSubdirectories } from './listSubdirectories.js';
+import { readContentFile } from './readContentFile.js';
 import { readImages } from './readImages.js';
 import { readTranslation } from './readTranslation.js';
 import { SiteConfigSchema, SourcesSchema, StationsSchema } from './schemas.js';
@@ -75,7 +76,7 @@ async function readSite(siteDirectory, problems) {
 }
 
 /**
- * Reads every site in `contentDirectory`, sorted by `order`, and appends what is wrong to
+ * Reads every site in `contentDirectory`, sorted by `order`, and appends each violation to
  * `problems`. The result is complete only when nothing was appended.
  */
 export async function readSites(contentDirectory, problems) {

@@ -76,7 +76,7 @@ function findUnlistedStations(stationDirectory, stations) {
 }
 
 /**
- * Reads one language of a site and appends what is wrong to `problems`.
+ * Reads one language of a site and appends each violation to `problems`.
  * Returns `{ lang, text, stations }`, where `stations` is null for a language without a pack.
  */
 export function readTranslation(languageDirectory, layout, problems) {

@@ -118,6 +118,8 @@ export const StationTextSchema = createFieldsSchema({
   captions: TextMapSchema,
 });
 
+export const PronunciationsSchema = v.nullish(v.record(v.pipe(v.string(), v.nonEmpty()), v.string()), {});
+
 export const AudioMetadataSchema = createFieldsSchema({
   origin: v.picklist(['synthesis', 'recording']),
   narrationHash: v.string(),

@@ -26,12 +26,12 @@ function sendErrorStatus(error, request, response, next) {
 }
 
 /** Returns an Express app that serves the builder's output. It sets no cookie and logs nothing. */
-export function createHost({ distDirectory }) {
+export function createHost({ outputDirectory }) {
   const app = express();
   app.disable('x-powered-by');
   app.use(cors({ methods: ['GET', 'HEAD'] }));
   app.use(
-    express.static(distDirectory, { index: false, redirect: false, setHeaders: setCacheControl }),
+    express.static(outputDirectory, { index: false, redirect: false, setHeaders: setCacheControl }),
   );
   app.use(sendErrorStatus);
   return app;

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 
+import { computeJsonSha256 } from '../content/computeJsonSha256.js';
 import { assertNoProblems } from '../content/ContentError.js';
 import { hashNarration, splitNarration } from '../content/narrationText.js';
 import { ENGINES } from './engines/index.js';
@@ -11,11 +11,6 @@ import { VOICES } from './voices.js';
 
 // Increment after a code change that alters the audio, to re-render every synthesized track.
 const RENDERER_VERSION = 1;
-
-function hashSynthesis(sentences, voice) {
-  const inputs = JSON.stringify([RENDERER_VERSION, voice, sentences]);
-  return createHash('sha256').update(inputs).digest('hex');
-}
 
 function getTrackStatus(track, { narrationHash, synthesisHash }) {
   const metadata = readTrackMetadata(track);
@@ -40,7 +35,7 @@ function planTrack(track) {
   }));
   const hashes = {
     narrationHash: hashNarration(narration),
-    synthesisHash: hashSynthesis(sentences, voice),
+    synthesisHash: computeJsonSha256([RENDERER_VERSION, voice, sentences]),
   };
   return { ...track, voice, sentences, hashes, status: getTrackStatus(track, hashes) };
 }

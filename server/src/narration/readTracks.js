@@ -2,15 +2,13 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { LANGUAGE_CODES } from '@sacbe/pack-format';
-import * as v from 'valibot';
 
 import { assertNoProblems } from '../content/ContentError.js';
 import { getStationPaths } from '../content/contentPaths.js';
-import { listSubdirectories, readContentFile } from '../content/readContentFile.js';
-import { StationTextSchema } from '../content/schemas.js';
+import { listSubdirectories } from '../content/listSubdirectories.js';
+import { readContentFile } from '../content/readContentFile.js';
+import { PronunciationsSchema, StationTextSchema } from '../content/schemas.js';
 import { NarrationError } from './NarrationError.js';
-
-const PronunciationsSchema = v.nullish(v.record(v.pipe(v.string(), v.nonEmpty()), v.string()), {});
 
 function selectNames(names, selectedName) {
   return names.filter((name) => selectedName === undefined || name === selectedName);

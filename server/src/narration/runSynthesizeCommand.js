@@ -21,6 +21,12 @@ function printSpokenText(track, { log }) {
   }
 }
 
+function importTrack(track, options, context) {
+  const source = { recordingPath: options.import, cuesPath: options.cues, credit: options.credit };
+  importRecording(track, source, context);
+  context.log(formatRow(getTrackName(track), readDurationSec(track.audioPath), 'imported'));
+}
+
 function synthesizePack(packName, tracks, context) {
   let totalSec = 0;
   for (const track of tracks) {
@@ -47,15 +53,7 @@ export function runSynthesizeCommand(commandArguments, context) {
 
   const tracks = readTracks(context.contentDirectory, options);
   if (options.import) {
-    const [track] = tracks;
-    const source = {
-      recordingPath: options.import,
-      cuesPath: options.cues,
-      credit: options.credit,
-    };
-    importRecording(track, source, context);
-    const durationSec = readDurationSec(track.audioPath);
-    context.log(formatRow(getTrackName(track), durationSec, 'imported'));
+    importTrack(tracks[0], options, context);
     return;
   }
 

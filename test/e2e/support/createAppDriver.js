@@ -1,36 +1,61 @@
 import { expect } from '@playwright/test';
 
+import { createTranslator } from '../../../client/src/i18n/createTranslator';
+import { NATIVE_LANGUAGE_NAMES } from '../../../client/src/i18n/languages';
+import { createLocators } from './createLocators';
+
 const POLL_OPTIONS = { intervals: [100] };
 const GPS_ACCURACY_M = 5;
 
-/** Creates the locators and steps that the journeys share. The labels are English. */
-export function createAppDriver({ page, server, openApp, devControls }) {
-  /** A string must equal the whole accessible name. */
-  const getButton = (name) => page.getByRole('button', { name, exact: true });
-  const getHeading = (name) => page.getByRole('heading', { name, exact: true });
-  // The screens under the current one stay in the document.
-  const getText = (text) => page.getByText(text).filter({ visible: true });
-  const getPin = ({ order }) => getButton(new RegExp(`^Station ${order}, `));
+/**
+ * Creates the locators and steps that the journeys and the screenshots share. The steps work in
+ * `lang`, and a `key` parameter is a translation key. `tour` is Tulum's.
+ */
+export function createAppDriver({ page, server, devControls, lang, previewQuery, tour }) {
+  const t = createTranslator(lang);
+  const locators = createLocators(page, t);
+  const { getButton, getText, getVisitedPin } = locators;
 
-  async function openSites(query) {
-    await openApp(query);
-    await getButton(/^English/).click();
+  const pressButton = (key) => getButton(t(key)).click();
+  // A sheet or a dialog follows the screen that it covers, so the last match is the topmost.
+  const pressButtonContaining = (key) =>
+    page
+      .getByRole('button', { name: t(key) })
+      .last()
+      .click();
+  const pressTab = (key) => page.getByLabel(t(key), { exact: true }).click();
+  const waitForText = (key) => getText(t(key)).first().waitFor();
+
+  async function openApp() {
+    const query = { catalogueUrl: server.catalogueUrl, controls: 'hidden', ...previewQuery };
+    await page.goto(`/?${new URLSearchParams(query)}`);
   }
 
-  async function openSite(siteName) {
+  /** Goes from a fresh install to Sites. */
+  async function openSites() {
+    await openApp();
+    await getButton(new RegExp(`^${NATIVE_LANGUAGE_NAMES[lang]}`)).click();
+  }
+
+  async function pressSiteCard(siteName) {
     await getButton(new RegExp(`^${siteName} `)).click();
   }
 
-  async function startDownload() {
-    await getButton(/^Download · /).click();
+  /** Goes from a fresh install to the Site Detail of Tulum. */
+  async function openTulum() {
+    await openSites();
+    await pressSiteCard(tour.siteName);
   }
 
-  /** Goes from a fresh install to the Site Detail of a downloaded site. */
-  async function installSite(siteName, query) {
-    await openSites(query);
-    await openSite(siteName);
+  async function startDownload() {
+    await getButton(new RegExp(`^${t('download.download')} · `)).click();
+  }
+
+  /** Goes from a fresh install to the Site Detail of Tulum, with its pack downloaded. */
+  async function installTulum() {
+    await openTulum();
     await startDownload();
-    await getText('Ready offline').waitFor();
+    await waitForText('download.states.downloaded');
   }
 
   /** Airplane mode only affects the adapters, so the server is blocked too. */
@@ -41,8 +66,8 @@ export function createAppDriver({ page, server, openApp, devControls }) {
 
   /** Resolves once the map is waiting for a fix. */
   async function startTour() {
-    await getButton('Start tour').click();
-    await expect(getText('Finding your location…')).toBeVisible();
+    await pressButton('siteDetail.startTour');
+    await expect(getText(t('tourMap.location.waiting'))).toBeVisible();
   }
 
   async function emitFix({ lat, lng }) {
@@ -61,7 +86,7 @@ export function createAppDriver({ page, server, openApp, devControls }) {
   }
 
   async function expectVisited(station) {
-    await expect(getPin(station)).toHaveAccessibleName(/, visited$/);
+    await expect(getVisitedPin(station)).toBeAttached();
   }
 
   async function arriveAtStation(station) {
@@ -77,15 +102,19 @@ export function createAppDriver({ page, server, openApp, devControls }) {
   }
 
   return {
-    getButton,
-    getHeading,
-    getText,
-    getPin,
+    ...locators,
+    t,
+    pressButton,
+    pressButtonContaining,
+    pressTab,
+    pressSiteCard,
+    waitForText,
     getPositionSec,
+    openApp,
     openSites,
-    openSite,
+    openTulum,
     startDownload,
-    installSite,
+    installTulum,
     disconnectNetwork,
     startTour,
     emitFix,

@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { createDevServer } from '../../../dev/server/createDevServer';
-import { readTulumStations } from './content';
+import { readBuiltPack } from '../../../server/__tests__/support/readBuiltPack';
 import { createAppDriver } from './createAppDriver';
 
 const METRO_RELOAD_SOCKET_PATTERN = /\/(hot|message)$/;
@@ -15,12 +15,18 @@ function isServerRequestFailure(message, server) {
 }
 
 export const test = baseTest.extend({
+  /** The language that `app` selects. */
+  lang: ['en', { option: true }],
+
+  /** Query parameters for the preview's URL. */
+  previewQuery: [{}, { option: true }],
+
   /** The built content that `server` hosts. */
-  distDirectory: process.env.E2E_DIST_DIRECTORY,
+  outputDirectory: process.env.CONTENT_OUTPUT_DIRECTORY,
 
   /** This test's own development server: its controls, its URLs, `block()` and `unblock()`. */
-  async server({ context, distDirectory }, provide) {
-    const server = createDevServer({ distDirectory });
+  async server({ context, outputDirectory }, provide) {
+    const server = createDevServer({ outputDirectory });
     const address = await server.listen();
     const urlPattern = `${address.baseUrl}/**`;
     await provide({
@@ -47,14 +53,6 @@ export const test = baseTest.extend({
     expect(errors, 'console errors').toEqual([]);
   },
 
-  /** `openApp(query)` loads the preview against `server`, with optional query parameters. */
-  async openApp({ page, server }, provide) {
-    await provide(async (query) => {
-      const parameters = { catalogueUrl: server.catalogueUrl, controls: 'hidden', ...query };
-      await page.goto(`/?${new URLSearchParams(parameters)}`);
-    });
-  },
-
   /** The page's `window.devControls`, with each method returning a promise. */
   async devControls({ page }, provide) {
     const createRemoteMethod =
@@ -70,14 +68,18 @@ export const test = baseTest.extend({
     );
   },
 
-  /** The locators and steps that the journeys share. */
-  async app({ page, server, openApp, devControls }, provide) {
-    await provide(createAppDriver({ page, server, openApp, devControls }));
+  /** The `tour.json` of Tulum's built pack for `lang`. */
+  async tour({ outputDirectory, lang }, provide) {
+    await provide(readBuiltPack(outputDirectory, 'tulum', lang).tour);
   },
 
-  /** Tulum's English stations, in order. */
-  async stations({ distDirectory }, provide) {
-    await provide(readTulumStations(distDirectory, 'en'));
+  /** The stations of `tour` in order, each with its `title`. */
+  async stations({ tour, lang }, provide) {
+    await provide(tour.stations.map((station) => ({ ...station, title: station.titles[lang] })));
+  },
+
+  async app({ page, server, devControls, lang, previewQuery, tour }, provide) {
+    await provide(createAppDriver({ page, server, devControls, lang, previewQuery, tour }));
   },
 });
 

@@ -35,6 +35,6 @@ export default async function setUpTests({ configFile }) {
   const contentDirectory = path.join(path.dirname(configFile), 'content');
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sacbe-e2e-'));
   await buildContent({ contentDirectory, outputDirectory });
-  process.env.E2E_DIST_DIRECTORY = outputDirectory;
+  process.env.CONTENT_OUTPUT_DIRECTORY = outputDirectory;
   return () => rm(outputDirectory, { recursive: true });
 }
