@@ -54,6 +54,15 @@ describe('manual play', () => {
     expect(app.adapters.audio.history).toEqual([]);
   });
 
+  it('does not let the system start a track that was paused while loading', async () => {
+    const app = await launchWithPack();
+    await Promise.all([toggleCastillo(app), toggleCastillo(app)]);
+
+    app.adapters.audio.resumeExternally();
+
+    expect(app.adapters.audio.getStatus().isPlaying).toBe(false);
+  });
+
   it('resumes from the paused position', async () => {
     const app = await launchWithPack();
     await toggleCastillo(app);

@@ -23,6 +23,28 @@ describe('Play all', () => {
     expect(app.adapters.audio.history).toEqual(expectedTitles);
   });
 
+  it('resumes its first station from the saved position', async () => {
+    const app = await launchWithPack();
+    await playAll(app);
+    app.adapters.audio.advancePlayback(62);
+    app.services.playback.stopPlayback();
+
+    await playAll(app);
+
+    expect(app.adapters.audio.getStatus().positionSec).toBe(62);
+  });
+
+  it('continues in a language installed meanwhile', async () => {
+    const app = await launchWithPack();
+    await playAll(app);
+    app.services.settings.updateSettings({ lang: 'fr' });
+    await app.services.downloads.startDownload(SITE_ID, 'fr');
+
+    await finishNarration(app);
+
+    expect(app.adapters.audio.getStatus().title).toBe('The Wall and Watchtower (fr)');
+  });
+
   it('requests no location permission', async () => {
     const app = await launchWithPack();
 

@@ -104,6 +104,17 @@ describe('the visited flag', () => {
     expect(getStationVisit(app, 'castillo').visited).toBe(false);
   });
 
+  it('stays cleared by the visitor after a seek in the ended narration', async () => {
+    const app = await launchWithTour();
+    await playStation(app, 'castillo');
+    await finishNarration(app);
+    app.services.visits.markUnvisited(SITE_ID, 'castillo');
+
+    seekCastillo(app, 15);
+
+    expect(getStationVisit(app, 'castillo').visited).toBe(false);
+  });
+
   it('survives deleting the pack', async () => {
     const app = await launchWithCastilloAt(85);
 

@@ -157,6 +157,18 @@ it('keeps the pack when the delete confirmation is cancelled', async () => {
   expect(getButton('Start tour')).toBeEnabled();
 });
 
+it('recovers through Repair from a disk error at launch', async () => {
+  const app = await renderApp(await launchWithPack());
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(app.adapters.fileSystem, 'listDirectory').mockRejectedValueOnce(new Error('EIO'));
+  await relaunchApp(app);
+  await openSiteDetail();
+
+  await pressButton('Repair');
+
+  expect(getButton('Start tour')).toBeEnabled();
+});
+
 it('describes an installed site with no catalogue and no network', async () => {
   const app = await renderApp(await launchWithPack());
   app.adapters.storage.values.delete('sacbe.catalogue');

@@ -77,6 +77,18 @@ describe('the device adapters and services, with the screen locked for 15 idle m
     expect(device.audio.getAudibleSources()).toEqual([getStation(app, 'cove').audioUri]);
   });
 
+  it('play an arrival from during a phone call once the call has ended', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    await device.audio.advancePlayback(100);
+    await device.audio.startPhoneCall();
+    await deliverArrivalAfterIdlePeriod('cove');
+    await device.audio.endPhoneCall();
+
+    await deliverArrivalAfterIdlePeriod('cove');
+
+    expect(device.audio.getAudibleSources()).toEqual([getStation(app, 'cove').audioUri]);
+  });
+
   it('stay silent on an arrival during a phone call', async () => {
     await device.audio.startPhoneCall();
 

@@ -110,6 +110,14 @@ describe('a queued station', () => {
     expect(app.adapters.audio.getStatus()).toMatchObject({ title: QUEUED_TITLE, isPlaying: true });
   });
 
+  it('is cleared when the visitor closes the player', async () => {
+    const app = await launchWithQueuedStation();
+
+    app.services.playback.stopPlayback();
+
+    expect(getQueuedStationId(app)).toBeNull();
+  });
+
   it('is cleared when auto-play is switched off', async () => {
     const app = await launchWithQueuedStation();
 

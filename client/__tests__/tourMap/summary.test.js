@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { installFakeTimers } from '../../../test/support/installFakeTimers';
-import { finishNarration, getTulumTour, playStation } from '../../../test/support/launchServices';
+import {
+  finishNarration,
+  getTulumTour,
+  launchWithPack,
+  playStation,
+} from '../../../test/support/launchServices';
 import { markStationsVisited, pressButton } from '../../../test/support/renderApp';
 import { emitFixNear, renderTourMap } from './renderTourMap';
 
@@ -61,6 +66,16 @@ describe('tour summary', () => {
     expect(screen.getByText('1 story you missed')).toBeOnTheScreen();
   });
 
+  it('opens again when the final station ends a second time', async () => {
+    const app = await renderFinishedTour({ missedIds: ['castillo'] });
+    await pressButton('Close');
+    await act(() => playStation(app, 'south-gate'));
+
+    await act(() => finishNarration(app));
+
+    expect(screen.getByText('You’ve reached the end')).toBeOnTheScreen();
+  });
+
   it('links to Feedback', async () => {
     await renderFinishedTour({ missedIds: [] });
 
@@ -84,6 +99,29 @@ describe('tour summary', () => {
     await pressButton(/See your tour summary/);
 
     expect(screen.getByText('Tour complete')).toBeOnTheScreen();
+  });
+});
+
+describe('a tour that starts with every station visited', () => {
+  async function renderVisitedTour() {
+    const app = await launchWithPack();
+    await markStationsVisited(app, listStationIds(app));
+    await renderTourMap(app);
+  }
+
+  it('does not open the summary', async () => {
+    await renderVisitedTour();
+
+    expect(screen.queryByText('Tour complete')).toBeNull();
+  });
+
+  it('leads to the first station after the offered reset', async () => {
+    await renderVisitedTour();
+    await pressButton('Reset visited');
+
+    await pressButton('Reset');
+
+    expect(screen.getByTestId('next-station')).toHaveTextContent(/1 · Welcome/);
   });
 });
 

@@ -28,9 +28,8 @@ export function createVisitRecorder({ adapters: { clock }, stores: { visits: vis
   }
 
   function resetSiteVisits(siteId) {
-    visitsStore.setState(({ visitsBySite }) => ({
-      visitsBySite: { ...visitsBySite, [siteId]: {} },
-    }));
+    const { [siteId]: _siteVisits, ...visitsBySite } = visitsStore.getState().visitsBySite;
+    visitsStore.setState({ visitsBySite });
   }
 
   return {

@@ -13,6 +13,6 @@ export function createTourStore() {
     // The latest station that triggered, whether it started or was queued.
     arrivalStation: null,
     queuedStation: null,
-    hasFinishedFinalStation: false,
+    finalStationFinishCount: 0,
   }));
 }

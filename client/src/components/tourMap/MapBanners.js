@@ -12,6 +12,7 @@ import { Banner } from '../common/Banner';
 import { tourPropType } from '../common/propTypes';
 import { TransferStatus } from '../downloads/TransferStatus';
 import { LocationBanner } from './LocationBanner';
+import { ResetVisitsBanner } from './ResetVisitsBanner';
 
 const MAX_HEIGHT_FRACTION = 0.34;
 
@@ -82,6 +83,7 @@ export function MapBanners({ tour }) {
       <BaseMapConsentBanner />
       <LocationBanner tour={tour} />
       <RepairBanner tour={tour} />
+      <ResetVisitsBanner tour={tour} />
     </ScrollView>
   );
 }

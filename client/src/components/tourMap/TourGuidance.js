@@ -18,16 +18,17 @@ import { TourSummarySheet } from './TourSummarySheet';
  */
 function useSummaryVisibility({ isComplete }) {
   const isFocused = useIsFocused();
-  const hasFinishedFinalStation = useTourStore((state) => state.hasFinishedFinalStation);
+  const finishCount = useTourStore((state) => state.finalStationFinishCount);
   const hasUnfinishedNarration = usePlaybackStore(
     (state) => isPlaybackActive(state) || state.status === 'paused',
   );
-  const [dismissedStage, setDismissedStage] = useState(null);
+  const stage = `${isComplete}/${finishCount}`;
+  // A tour that starts with every station visited has not just ended.
+  const [dismissedStage, setDismissedStage] = useState(stage);
   const [isRequested, setIsRequested] = useState(false);
 
-  const stage = isComplete ? 'complete' : 'partial';
   const opensAutomatically =
-    (isComplete || hasFinishedFinalStation) && !hasUnfinishedNarration && stage !== dismissedStage;
+    (isComplete || finishCount > 0) && !hasUnfinishedNarration && stage !== dismissedStage;
 
   function closeSummary() {
     setIsRequested(false);

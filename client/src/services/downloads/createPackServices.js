@@ -51,7 +51,12 @@ export function createPackServices({ adapters, stores }) {
   /** Call once the persisted stores are hydrated. Waits for the disk, never for the network. */
   async function initializePacks() {
     catalogue.refreshCatalogue();
-    await restorePacks({ stores, packStorage, library, cleanup });
+    await restorePacks({ stores, packStorage, library, cleanup }).catch((error) => {
+      // The records and files stay, and Repair reads each pack again.
+      console.warn('restorePacks failed', error);
+      const { installedPacks } = stores.downloads.getState();
+      stores.library.setState({ damagedPackKeys: Object.keys(installedPacks) });
+    });
     cleanup.watchOpenTours();
     network.subscribe(handleConnectivity);
     // A suspended app receives no network events.

@@ -60,9 +60,11 @@ export function createPlaybackController({ adapters, stores, visitRecorder }) {
     return transport.startNarration({ tour, station, positionSec: 0, mode: 'single', playCue });
   }
 
-  /** Plays `station` from 0:00, then each later station in order. */
+  /** Plays `station` from its saved position, then each later station in order from 0:00. */
   function playAllFrom(tour, station) {
-    return transport.startNarration({ tour, station, positionSec: 0, mode: 'all' });
+    progressRecorder.saveCurrentPosition();
+    const positionSec = getSavedPositionSec(stores.visits.getState(), tour, station);
+    return transport.startNarration({ tour, station, positionSec, mode: 'all' });
   }
 
   /** Plays the trigger sound and the opening of the first narration, recording no visit state. */
@@ -93,11 +95,13 @@ export function createPlaybackController({ adapters, stores, visitRecorder }) {
   }
 
   function continueAfterFinish() {
-    const { status, mode, tour, station } = stores.playback.getState();
+    const { status, mode, tour: finishedTour, station } = stores.playback.getState();
     // Auto-play observes the store, so it has already started a queued station if there was one.
     if (status !== 'ended') return;
+    // The language or the pack version may have changed during the narration.
+    const tour = getTour(stores, finishedTour.siteId);
     const nextStation = mode === 'all' ? getAdjacentStation(tour, station, 1) : null;
-    if (nextStation) playAllFrom(tour, nextStation);
+    if (nextStation) transport.startNarration({ tour, station: nextStation, positionSec: 0, mode });
     else if (!isTourActive()) stopPlayback();
   }
 

@@ -111,10 +111,12 @@ export function createPlaybackTransport({ audio, playbackStore, onFinish }) {
 
   // Calls, headphone loss and lock-screen controls reach the app only through these events.
   audio.subscribe(({ isPlaying, positionSec, didJustFinish, error }) => {
+    if (!isTrackLoaded) {
+      // The adapter cannot unload a track, so the system can restart one that the store has left.
+      if (isPlaying) audio.pause();
+      return;
+    }
     const { status } = playbackStore.getState();
-    // The adapter cannot unload a track, so a lock-screen control can restart a dismissed one.
-    if (status === 'idle' && isPlaying) audio.pause();
-    if (!isTrackLoaded) return;
     if (error) {
       reportFailure(error);
     } else if (didJustFinish) {

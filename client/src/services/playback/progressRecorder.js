@@ -38,7 +38,7 @@ export function createProgressRecorder({ adapters: { appState }, stores, visitRe
       if (getUnsavedDurationSec(playbackState) >= SAVE_INTERVAL_SEC) {
         visitRecorder.savePlayback(playbackState);
       }
-    } else if (status === 'ended') {
+    } else if (status === 'ended' && previousState.status !== 'ended') {
       markVisitedOnce(playbackState);
       visitRecorder.savePlayback(playbackState);
     } else if (status === 'paused') {

@@ -9,10 +9,15 @@ import {
 import { isAutoPlayEnabled } from '../../domain/tourState';
 import { getVisit } from '../../domain/visits';
 
+const START_RETRY_INTERVAL_MS = 30_000;
+
 /** Creates the service that turns location fixes into started or queued narrations. */
 export function createAutoPlayController({ adapters: { clock }, stores, playback, visitRecorder }) {
   // Distinguishes a pause during this tour, which blocks automatic starts, from an earlier one.
   let hasPlayedDuringTour = false;
+  // The `{ station, requestedAtMs }` of an automatic start that has not become audible. It has no
+  // cooldown yet, so a start that the system refuses, as iOS does during a call, is retried.
+  let pendingStart = null;
 
   function isPlayerBusy() {
     const state = stores.playback.getState();
@@ -40,12 +45,20 @@ export function createAutoPlayController({ adapters: { clock }, stores, playback
 
   function startStation(tour, station) {
     stores.tour.setState({ queuedStation: null });
-    visitRecorder.startCooldown(tour.siteId, station.id);
+    pendingStart = { station, requestedAtMs: clock.getNowMs() };
     playback.playOnArrival(tour, station);
+  }
+
+  function isStartPending(station) {
+    return (
+      pendingStart?.station === station &&
+      clock.getNowMs() - pendingStart.requestedAtMs < START_RETRY_INTERVAL_MS
+    );
   }
 
   function handleArrival(tour, station) {
     if (isCooldownActive(getAutoTriggeredAt(tour, station), clock.getNowMs())) return;
+    if (isStartPending(station)) return;
     stores.tour.setState({ arrivalStation: station });
     if (isPlayerBusyWith(tour, station)) visitRecorder.startCooldown(tour.siteId, station.id);
     else if (isPlayerBusy()) stores.tour.setState({ queuedStation: station });
@@ -80,11 +93,20 @@ export function createAutoPlayController({ adapters: { clock }, stores, playback
   }
 
   function resetAutoPlay() {
+    pendingStart = null;
     hasPlayedDuringTour = isPlaybackActive(stores.playback.getState());
   }
 
-  function handlePlaybackActive({ activeTour, queuedStation }) {
+  function handlePlayerBusy({ activeTour, queuedStation }, { status }) {
     hasPlayedDuringTour = true;
+    if (
+      status !== 'loading' &&
+      pendingStart &&
+      isPlayerBusyWith(activeTour, pendingStart.station)
+    ) {
+      visitRecorder.startCooldown(activeTour.siteId, pendingStart.station.id);
+      pendingStart = null;
+    }
     // The visitor can start the queued station manually, from its pin or its row.
     if (queuedStation && isPlayerBusyWith(activeTour, queuedStation)) {
       stores.tour.setState({ queuedStation: null });
@@ -95,7 +117,7 @@ export function createAutoPlayController({ adapters: { clock }, stores, playback
   function handleNarrationEnd(tourState, finishedStation) {
     const { activeTour, queuedStation, latestAccurateFix } = tourState;
     if (finishedStation.id === activeTour.stations.at(-1).id) {
-      stores.tour.setState({ hasFinishedFinalStation: true });
+      stores.tour.setState({ finalStationFinishCount: tourState.finalStationFinishCount + 1 });
     }
     if (queuedStation === null) return;
     const isInQueueRange = isWithinQueueRange(queuedStation, latestAccurateFix);
@@ -103,11 +125,14 @@ export function createAutoPlayController({ adapters: { clock }, stores, playback
     else stores.tour.setState({ queuedStation: null });
   }
 
-  stores.playback.subscribe((playbackState) => {
+  stores.playback.subscribe((playbackState, previousState) => {
     const tourState = stores.tour.getState();
     if (tourState.activeTour === null) return;
-    if (isPlaybackActive(playbackState)) handlePlaybackActive(tourState);
-    else if (playbackState.status === 'ended') handleNarrationEnd(tourState, playbackState.station);
+    const hasJustEnded = playbackState.status === 'ended' && previousState.status !== 'ended';
+    if (isPlayerBusy()) handlePlayerBusy(tourState, playbackState);
+    else if (hasJustEnded) handleNarrationEnd(tourState, playbackState.station);
+    // A closed or failed player leaves nothing to wait for. A station in range triggers again.
+    else stores.tour.setState({ queuedStation: null });
   });
 
   return { resetAutoPlay, handleFixes, playQueuedStation };
