@@ -24,6 +24,15 @@ describe('appState', () => {
 
     expect(listener).toHaveBeenCalledWith(expectedIsForeground);
   });
+
+  it('reports the closing of quick settings only on Android', async () => {
+    const listener = jest.fn();
+    adapters.appState.subscribe(listener);
+
+    await device.appState.closeQuickSettings();
+
+    expect(listener.mock.calls).toEqual(Platform.OS === 'android' ? [[true]] : []);
+  });
 });
 
 describe('network', () => {

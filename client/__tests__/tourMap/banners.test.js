@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { installFakeTimers } from '../../../test/support/installFakeTimers';
 import { getTulumTour, launchWithPack } from '../../../test/support/launchServices';
@@ -36,6 +37,24 @@ describe('location banner', () => {
     await pressButton('Open settings');
 
     expect(app.adapters.systemSettings.openedScreens).toEqual([expectedScreen]);
+  });
+
+  it('returns after a minute without a fix', async () => {
+    const app = await renderWithAccess('granted');
+    await emitFixNear(app, 'castillo');
+
+    await act(async () => jest.advanceTimersByTime(60_000));
+
+    expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
+  });
+
+  it('is announced explicitly only on iOS, which has no live regions', async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await renderWithAccess('denied');
+
+    const expectedCount = Platform.OS === 'ios' ? 1 : 0;
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('starts tracking on Retry', async () => {

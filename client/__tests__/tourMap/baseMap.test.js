@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Circle, Overlay, Polygon, Polyline } from 'react-native-maps';
 
 import { installFakeTimers } from '../../../test/support/installFakeTimers';
@@ -39,7 +40,10 @@ jest.mock('react-native-maps', () => {
 });
 
 installFakeTimers();
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
+});
 
 async function renderWithBaseMap({ baseMapConsent = true, isOnline = true } = {}) {
   const app = await launchWithPack({ BaseMap });
@@ -63,6 +67,14 @@ describe('surface selection', () => {
     await renderWithBaseMap(options);
 
     expect(getSurfaceId()).toBe(expectedId);
+  });
+
+  it('is plan-map while a screen reader is on', async () => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
+
+    await renderWithBaseMap();
+
+    expect(getSurfaceId()).toBe('plan-map');
   });
 
   it.each([

@@ -125,6 +125,14 @@ describe('Next station card', () => {
 
     expect(app.adapters.location.getHeadingListenerCount()).toBe(0);
   });
+
+  it('stops the compass in the background', async () => {
+    const app = await renderTourMap();
+
+    await act(async () => app.adapters.appState.setForeground(false));
+
+    expect(app.adapters.location.getHeadingListenerCount()).toBe(0);
+  });
 });
 
 describe('arrival', () => {

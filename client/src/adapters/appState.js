@@ -1,13 +1,17 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 /** Creates the adapter that reports moves between the foreground and the background. */
 export function createAppStateAdapter() {
   return {
     subscribe(listener) {
-      const subscription = AppState.addEventListener('change', (state) => {
-        listener(state === 'active');
-      });
-      return () => subscription.remove();
+      const subscriptions = [
+        AppState.addEventListener('change', (state) => listener(state === 'active')),
+      ];
+      // Android's quick settings can switch location or the network without a change of state.
+      if (Platform.OS === 'android') {
+        subscriptions.push(AppState.addEventListener('focus', () => listener(true)));
+      }
+      return () => subscriptions.forEach((subscription) => subscription.remove());
     },
   };
 }

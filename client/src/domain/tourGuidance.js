@@ -13,10 +13,10 @@ export function getOnSiteFix(bounds, locationFix) {
  * Returns the location problem to report, or null: 'denied', 'approximate', 'services_off',
  * 'unavailable', 'waiting', 'off_site' or 'weak_signal'.
  */
-export function getLocationProblem({ locationAccess, latestFix }, bounds) {
+export function getLocationProblem({ locationAccess, latestFix, isFixOverdue }, bounds) {
   if (locationAccess === 'pending') return null;
   if (locationAccess !== 'granted') return locationAccess;
-  if (latestFix === null) return 'waiting';
+  if (latestFix === null || isFixOverdue) return 'waiting';
   if (getOnSiteFix(bounds, latestFix) === null) return 'off_site';
   return isFixAccurate(latestFix) ? null : 'weak_signal';
 }

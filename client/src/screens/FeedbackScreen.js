@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
@@ -20,11 +20,24 @@ export function FeedbackScreen() {
   const { feedback } = useServices();
   const { siteId, stationId = null } = useRoute().params ?? {};
   const scrollViewRef = useRef(null);
+  const messageFieldTopRef = useRef(0);
   const contentStyle = useScrollContentStyle();
 
   useEffect(() => {
     if (siteId) feedback.updateDraft({ siteId, stationId });
   }, [feedback, siteId, stationId]);
+
+  useEffect(() => {
+    // iOS does not scroll a multiline input clear of the keyboard.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      scrollViewRef.current.scrollTo({ y: messageFieldTopRef.current });
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function recordMessageFieldTop({ nativeEvent }) {
+    messageFieldTopRef.current = nativeEvent.layout.y;
+  }
 
   return (
     <Screen>
@@ -39,7 +52,9 @@ export function FeedbackScreen() {
           <RatingField />
           <CategoryField />
           <SubjectFields />
-          <MessageField />
+          <View onLayout={recordMessageFieldTop}>
+            <MessageField />
+          </View>
           <SendControls onOutcomeLayout={() => scrollViewRef.current.scrollToEnd()} />
         </ScrollView>
       </KeyboardAvoidingView>

@@ -7,13 +7,11 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { shadows, spacing } from '../../theme';
 import { Banner } from '../common/Banner';
 
-/** Floats over any screen while the latest write of a persisted store has failed. */
-export function SaveFailureBanner() {
+function DismissibleBanner() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const hasSaveFailed = useDeviceStore((state) => state.unsavedKeys.length > 0);
   const [isDismissed, setIsDismissed] = useState(false);
-  if (!hasSaveFailed || isDismissed) return null;
+  if (isDismissed) return null;
   return (
     <Banner
       tone="error"
@@ -24,6 +22,12 @@ export function SaveFailureBanner() {
       style={[styles.banner, { top: insets.top + spacing.md }]}
     />
   );
+}
+
+/** Floats over any screen while the latest write of a persisted store has failed. */
+export function SaveFailureBanner() {
+  const hasSaveFailed = useDeviceStore((state) => state.unsavedKeys.length > 0);
+  return hasSaveFailed ? <DismissibleBanner /> : null;
 }
 
 const styles = StyleSheet.create({

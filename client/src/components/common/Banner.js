@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../theme';
 import { AppPressable } from './AppPressable';
@@ -11,6 +12,14 @@ import { TONES } from './tones';
 /** A notice that blocks nothing. `actions` are `{ label, onPress }` links under the message. */
 export function Banner({ tone = 'warning', icon, title, message, actions = [], style }) {
   const { color, backgroundColor } = TONES[tone];
+
+  useEffect(() => {
+    // iOS ignores aria-live. A neutral banner is not urgent, and may change with every fix.
+    if (Platform.OS === 'ios' && tone !== 'neutral') {
+      AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('\n'));
+    }
+  }, [tone, title, message]);
+
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor }, style]}>
       <Icon name={icon} size={20} color={color} />

@@ -18,6 +18,7 @@ export function LanguageGrid({ currentCaption, onSelect }) {
       {LANGUAGE_CODES.map((lang) => (
         <View key={lang} style={styles.cell}>
           <AppPressable
+            accessibilityLanguage={lang}
             style={[styles.option, lang === currentLang && styles.currentOption]}
             onPress={() => onSelect(lang)}
           >

@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../../hooks/useTranslation';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { FontScaleLimit } from '../common/AppText';
 import { BackButton } from '../common/BackButton';
 import { IconButton } from '../common/IconButton';
@@ -69,7 +69,7 @@ export function PhotoViewer({ photos, initialIndex, lang }) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <StatusBarScrim />
+      <StatusBarScrim color={colors.text} />
       <View style={[styles.topBar, { top: insets.top + spacing.md }]}>
         <FontScaleLimit>
           <BackButton icon="close" variant="overlay" label={t('common.close')} />

@@ -55,6 +55,7 @@ export function CurrentNarrationRow() {
       <View style={styles.row}>
         <AppPressable
           aria-label={t('player.open', { title: station.title })}
+          aria-valuetext={hasFailed ? t('player.failed') : undefined}
           style={styles.summary}
           onPress={openStation}
         >

@@ -29,6 +29,7 @@ export function StationRow({ tour, station }) {
   return (
     <View style={[styles.row, (isActive || status === 'paused') && styles.currentRow]}>
       <AppPressable
+        accessibilityLanguage={tour.lang}
         style={styles.summary}
         onPress={() => navigation.navigate('StationDetail', { siteId: tour.siteId, stationId })}
       >
@@ -90,5 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.success,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // Yoga ignores the flexBasis of a row's only child that both grows and shrinks.
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

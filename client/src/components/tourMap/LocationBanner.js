@@ -2,6 +2,7 @@ import { computeDistanceM } from '@sacbe/pack-format';
 import { useState } from 'react';
 
 import { getLocationProblem } from '../../domain/tourGuidance';
+import { useIsFixOverdue } from '../../hooks/useIsFixOverdue';
 import { useLocationSettingsActions } from '../../hooks/useLocationSettingsActions';
 import { useServices } from '../../hooks/useServices';
 import { useTourStore } from '../../hooks/useStores';
@@ -27,7 +28,10 @@ export function LocationBanner({ tour }) {
   const { t } = useTranslation();
   const { tour: tourController } = useServices();
   const settingsActions = useLocationSettingsActions();
-  const problem = useTourStore((state) => getLocationProblem(state, tour.bounds));
+  const isFixOverdue = useIsFixOverdue();
+  const problem = useTourStore((state) =>
+    getLocationProblem({ ...state, isFixOverdue }, tour.bounds),
+  );
   const [dismissedProblem, setDismissedProblem] = useState(null);
 
   if (problem === null || problem === dismissedProblem) return null;

@@ -1,14 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { computeDistanceM } from '@sacbe/pack-format';
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useServices } from '../../hooks/useServices';
 import { useStationStatus } from '../../hooks/useStationPlayback';
 import { useTourStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
-import { colors, spacing } from '../../theme';
+import { ANIMATION_DURATION_MS, colors, spacing } from '../../theme';
 import { formatTimecode } from '../../utils/formatTimecode';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -24,6 +25,16 @@ function PreviewTitle({ tour, station }) {
   const distance = useTourStore(
     ({ latestFix }) => latestFix && formatDistance(computeDistanceM(latestFix, station)),
   );
+  const headingRef = useRef(null);
+
+  // Once the sheet is on screen, a screen reader moves to it from the pin.
+  useEffect(() => {
+    const focusHeading = () =>
+      AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
+    const timeoutId = setTimeout(focusHeading, ANIMATION_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [station]);
+
   const details = [
     t('player.stationNumber', { number: station.order }),
     formatTimecode(station.durationSec),
@@ -34,7 +45,7 @@ function PreviewTitle({ tour, station }) {
       <AppText variant="label" color={colors.primary}>
         {details.filter(Boolean).join(' · ')}
       </AppText>
-      <AppText role="heading" variant="title" lang={tour.lang}>
+      <AppText ref={headingRef} role="heading" variant="title" lang={tour.lang}>
         {station.title}
       </AppText>
     </View>
