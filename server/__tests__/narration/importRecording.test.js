@@ -72,6 +72,12 @@ it('rejects a silent recording', () => {
   expect(() => importFile('take.wav')).toThrow('take.wav: contains no audible audio');
 });
 
+it('rejects a recording that clips at every limiter ceiling', () => {
+  fixture.programs.ffmpeg = () => ({ stderr: 'I: -16.0 LUFS\nPeak: 0.4 dBFS' });
+
+  expect(() => importFile('take.wav')).toThrow('take.wav: the encoded audio clips');
+});
+
 describe('synthesis after an import', () => {
   beforeEach(() => importFile('take.wav'));
 
