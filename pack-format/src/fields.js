@@ -7,17 +7,19 @@ const MAX_TRIGGER_RADIUS_M = 80;
 // A segment cannot start with a dot, which excludes "." and "..".
 const PATH_SEGMENT_PATTERN = /^\w[\w.-]*$/;
 
+const RESERVED_IDS = ['prototype', ...Object.getOwnPropertyNames(Object.prototype)];
+
 const createRangeSchema = (minimum, maximum) =>
   v.pipe(v.number(), v.minValue(minimum), v.maxValue(maximum));
 
 export const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
-/** An id names a directory and is a key of stored objects, so `Object`'s properties are reserved. */
+/** An id names a directory and is a key of stored objects. */
 export const IdSchema = v.pipe(
   v.string(),
   v.maxLength(100),
   v.check(
-    (id) => PATH_SEGMENT_PATTERN.test(id) && !(id in Object),
+    (id) => PATH_SEGMENT_PATTERN.test(id) && !RESERVED_IDS.includes(id),
     (issue) => `expected an unreserved id of letters, digits and "-", received ${issue.received}`,
   ),
 );
