@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { computeRouteLengthM, LANGUAGE_CODES, TOUR_FORMAT_VERSION } from '@sacbe/pack-format';
-import { load as parseYaml } from 'js-yaml';
+import { parse as parseYaml } from 'yaml';
 
 import { createContent } from './fakeFileContent';
 
