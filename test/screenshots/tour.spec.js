@@ -71,6 +71,8 @@ test('all visited', async ({ app }) => {
   await app.pressButton('common.back');
   await app.pressButton('siteDetail.startTour');
   await app.captureScreen('map-all-visited');
+  await app.pressButton('tourMap.summary.open');
+  await app.captureScreen('map-summary-complete');
 });
 
 test('end of a tour with missed stations @main', async ({ app, devControls }) => {

@@ -2,7 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { installFakeTimers } from '../../../test/support/installFakeTimers';
-import { getTulumTour, launchWithPack } from '../../../test/support/launchServices';
+import {
+  arriveAtStation,
+  finishNarration,
+  getTulumTour,
+  launchWithPack,
+} from '../../../test/support/launchServices';
 import { pressButton, pressElement } from '../../../test/support/renderApp';
 import { emitFixNear, renderTourMap } from './renderTourMap';
 
@@ -132,6 +137,15 @@ describe('auto-play switch', () => {
     await renderTourMap();
 
     expect(screen.getByText('Walk to a station to start its story.')).toBeOnTheScreen();
+  });
+
+  it('has the idle player name the next station on the route after a narration', async () => {
+    const app = await renderTourMap();
+    await act(() => arriveAtStation(app, 'welcome'));
+
+    await act(() => finishNarration(app));
+
+    expect(screen.getByText('Follow the dotted route to station 2.')).toBeOnTheScreen();
   });
 
   it('has the idle player suggest a pin once off', async () => {

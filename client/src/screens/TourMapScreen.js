@@ -75,7 +75,7 @@ function TourMap({ tour }) {
               onFrame={camera.frameCoordinates}
               onSelectStation={setSelectedStationId}
             />
-            <TourPlayer />
+            <TourPlayer tour={tour} />
           </View>
         </View>
         <View style={styles.topOverlay}>

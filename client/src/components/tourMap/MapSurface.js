@@ -3,17 +3,13 @@ import { useMemo } from 'react';
 
 import { positionLabels } from '../../domain/labelPlacement';
 import { isPlaybackActive, isStationInPlayer } from '../../domain/playback';
-import { findReachedStationIndex, splitRoute } from '../../domain/routeProgress';
+import { splitRoute } from '../../domain/routeProgress';
 import { listStationCoordinates } from '../../domain/stations';
 import { getOnSiteFix } from '../../domain/tourGuidance';
 import { useIsBaseMapAvailable } from '../../hooks/useIsBaseMapAvailable';
+import { useReachedStationIndex } from '../../hooks/useReachedStationIndex';
 import { useServices } from '../../hooks/useServices';
-import {
-  usePlaybackStore,
-  useSettingsStore,
-  useTourStore,
-  useVisitsStore,
-} from '../../hooks/useStores';
+import { usePlaybackStore, useSettingsStore, useTourStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useVisitedStations } from '../../hooks/useVisitedStations';
 import { stationPropType, tourPropType } from '../common/propTypes';
@@ -46,14 +42,6 @@ function usePins(tour, selectedStation) {
   );
 }
 
-function useRouteProgress(tour) {
-  const arrivalStation = useTourStore((state) => state.arrivalStation);
-  const reachedIndex = useVisitsStore((visitsState) =>
-    findReachedStationIndex({ visitsState, tour, arrivalStation }),
-  );
-  return useMemo(() => splitRoute(tour, reachedIndex), [tour, reachedIndex]);
-}
-
 /** Computes what the map shows, and draws it on BaseMap or PlanMap. Other props go to that surface. */
 export function MapSurface({ tour, selectedStation, camera, ...surfaceProps }) {
   const { BaseMap } = useServices();
@@ -61,7 +49,8 @@ export function MapSurface({ tour, selectedStation, camera, ...surfaceProps }) {
   const hasConsent = useSettingsStore((state) => state.baseMapConsent === true);
   const locationFix = useTourStore((state) => getOnSiteFix(tour.bounds, state.latestFix));
   const pins = usePins(tour, selectedStation);
-  const route = useRouteProgress(tour);
+  const reachedIndex = useReachedStationIndex(tour);
+  const route = useMemo(() => splitRoute(tour, reachedIndex), [tour, reachedIndex]);
   const labels = useMemo(() => positionLabels(tour), [tour]);
   const leaderLine = useMemo(
     () => (selectedStation ? listStationCoordinates(tour, selectedStation) : []),
