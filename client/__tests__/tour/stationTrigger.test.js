@@ -41,6 +41,16 @@ describe('findArrivalStation', () => {
     expect(findArrivalStation({ stations: [STATION], previousFix, locationFix })).toBeNull();
   });
 
+  it('returns null while the nearest station differs between the two fixes', () => {
+    const station = findArrivalStation({
+      stations: [STATION, NEIGHBOUR],
+      previousFix: createLocationFix({ distanceM: 15 }),
+      locationFix: createLocationFix({ distanceM: 20 }),
+    });
+
+    expect(station).toBeNull();
+  });
+
   it('returns the nearest of two stations in range', () => {
     const locationFix = createLocationFix({ distanceM: 20 });
 
