@@ -71,7 +71,7 @@ test('all visited', async ({ app }) => {
   await app.pressButton('common.back');
   await app.pressButton('siteDetail.startTour');
   await app.captureScreen('map-all-visited');
-  await app.pressButton('tourMap.summary.open');
+  await app.pressButtonContaining('tourMap.summary.open');
   await app.captureScreen('map-summary-complete');
 });
 
