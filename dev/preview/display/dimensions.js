@@ -30,3 +30,18 @@ export function simulateDimensions(displayStore) {
     removeEventListener: (_type, listener) => emitter.unsubscribe(listener),
   });
 }
+
+/**
+ * Makes useSafeAreaFrame describe the simulated phone. react-native-safe-area-context measures the
+ * root element, and measures again only when a transition of its probe element ends.
+ */
+export function simulateSafeAreaFrame() {
+  Object.defineProperties(document.documentElement, {
+    offsetWidth: { get: () => document.body.clientWidth },
+    offsetHeight: { get: () => document.body.clientHeight },
+  });
+  window.addEventListener('resize', () => {
+    const probeElement = document.querySelector('body > div[style*="safe-area-inset-top"]');
+    probeElement?.dispatchEvent(new Event('webkitTransitionEnd'));
+  });
+}

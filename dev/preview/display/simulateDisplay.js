@@ -1,5 +1,5 @@
 import { colors } from '../../../client/src/theme';
-import { simulateDimensions } from './dimensions';
+import { simulateDimensions, simulateSafeAreaFrame } from './dimensions';
 import { enableFontScaling } from './fontScaling';
 import './phoneFrame.css';
 
@@ -26,4 +26,5 @@ export function simulateDisplay({ options, previewStores, settingsStore }) {
 
   enableFontScaling();
   simulateDimensions(previewStores.display);
+  simulateSafeAreaFrame();
 }
