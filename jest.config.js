@@ -18,6 +18,8 @@ function createClientProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which doubles the run on a two-core machine.
+  maxWorkers: '100%',
   // The first test that renders the app also compiles React Native.
   testTimeout: 120_000,
   projects: [
