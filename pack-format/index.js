@@ -5,3 +5,4 @@ export { parseManifest } from './src/manifest.js';
 export { PackFormatError, parseJson } from './src/parseDocument.js';
 export { parseTour } from './src/tour.js';
 export { computeDistanceM, computeRouteLengthM } from './src/distance.js';
+export { sumSizeBytes } from './src/sumSizeBytes.js';

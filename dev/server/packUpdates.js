@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { TOUR_FILE_PATH } from '@sacbe/pack-format';
+import { sumSizeBytes, TOUR_FILE_PATH } from '@sacbe/pack-format';
 import { computeMd5 } from '@sacbe/server';
 
 import { appendFreeBox } from './appendFreeBox.js';
@@ -46,7 +46,7 @@ export function createPackUpdates(outputDirectory) {
     return {
       ...pack,
       version,
-      sizeBytes: files.reduce((total, file) => total + file.sizeBytes, 0),
+      sizeBytes: sumSizeBytes(files),
       manifestUrl: addFile(encodeJson({ version, files }), '.json').url,
     };
   }

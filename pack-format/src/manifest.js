@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { MAX_FILE_COUNT, MAX_JSON_BYTES, MAX_PACK_BYTES, TOUR_FILE_PATH } from './constants.js';
 import { CountSchema, createUrlSchema, PackPathSchema, requireUniqueKey } from './fields.js';
 import { parseDocument } from './parseDocument.js';
+import { sumSizeBytes } from './sumSizeBytes.js';
 
 /** Returns a path that is one file's name and another file's parent directory, or undefined. */
 function findConflictingPath(files) {
@@ -32,7 +33,7 @@ function createManifestSchema(manifestUrl) {
         (issue) => `path=${findConflictingPath(issue.input)} is both a file and a directory`,
       ),
       v.check(
-        (files) => files.reduce((total, file) => total + file.sizeBytes, 0) <= MAX_PACK_BYTES,
+        (files) => sumSizeBytes(files) <= MAX_PACK_BYTES,
         `expected a total sizeBytes of at most ${MAX_PACK_BYTES}`,
       ),
       v.someItem(

@@ -1,4 +1,4 @@
-import { TOUR_FILE_PATH } from '@sacbe/pack-format';
+import { sumSizeBytes, TOUR_FILE_PATH } from '@sacbe/pack-format';
 
 import { computeContentMd5, createContent } from './fakeFileContent';
 import {
@@ -48,7 +48,7 @@ export function createFakePublisher(siteIds = Object.keys(SITE_NAMES)) {
     const manifestFile = hostFile('manifest.json', createJsonContent(manifest));
 
     const packPath = `${siteId}/${lang}`;
-    const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+    const sizeBytes = sumSizeBytes(files);
     contentsByPackPath.set(packPath, contentsByUrl);
     packs[lang] = {
       version,

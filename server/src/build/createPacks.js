@@ -1,6 +1,6 @@
 import path from 'node:path/posix';
 
-import { parseManifest, parseTour, TOUR_FILE_PATH } from '@sacbe/pack-format';
+import { parseManifest, parseTour, sumSizeBytes, TOUR_FILE_PATH } from '@sacbe/pack-format';
 
 import { computeMd5 } from '../content/computeMd5.js';
 import { createTour } from './createTour.js';
@@ -8,8 +8,6 @@ import { createJsonFile, getAudioFile, getImageFile } from './outputFiles.js';
 
 /** The output holds only relative URLs; validating them needs some base to resolve against. */
 export const VALIDATION_BASE_URL = 'https://host.invalid/';
-
-const computeSum = (values) => values.reduce((total, value) => total + value, 0);
 
 function createPack(site, translation) {
   const { lang } = translation;
@@ -25,8 +23,8 @@ function createPack(site, translation) {
     siteId: site.id,
     lang,
     files,
-    sizeBytes: computeSum(files.map((file) => file.sizeBytes)),
-    durationSec: computeSum(tour.stations.map((station) => station.durationSec)),
+    sizeBytes: sumSizeBytes(files),
+    durationSec: tour.stations.reduce((totalSec, station) => totalSec + station.durationSec, 0),
     // An image counts by its source bytes, because sharp's output can differ between platforms.
     sourceHash: computeMd5(JSON.stringify(files.map((file) => [file.packPath, file.sourceHash]))),
   };

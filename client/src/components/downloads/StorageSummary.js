@@ -1,6 +1,6 @@
+import { sumSizeBytes } from '@sacbe/pack-format';
 import { StyleSheet, View } from 'react-native';
 
-import { sumSizeBytes } from '../../domain/storageUsage';
 import { useDownloadsStore, useTransferProgressStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { colors } from '../../theme';

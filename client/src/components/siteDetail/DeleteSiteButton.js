@@ -1,6 +1,6 @@
+import { sumSizeBytes } from '@sacbe/pack-format';
 import { useState } from 'react';
 
-import { sumSizeBytes } from '../../domain/storageUsage';
 import { useServices } from '../../hooks/useServices';
 import { useDownloadsStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';

@@ -1,6 +1,6 @@
+import { sumSizeBytes } from '@sacbe/pack-format';
 import pLimit from 'p-limit';
 
-import { sumSizeBytes } from '../../domain/storageUsage';
 import { computeRequiredBytes } from '../../domain/transferRules';
 import { throwIfAborted } from './abortSignals';
 import { DownloadError } from './DownloadError';

@@ -1,4 +1,5 @@
-import { sumSizeBytes } from '../../domain/storageUsage';
+import { sumSizeBytes } from '@sacbe/pack-format';
+
 import { createTransfer } from '../../domain/transferRules';
 
 const compareNewestFirst = (first, second) =>
