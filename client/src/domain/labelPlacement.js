@@ -77,12 +77,15 @@ export function positionLabels({ bounds, stations, landmarks }) {
       const { x, y } = projectCoordinate(projection, coordinate);
       return { x: x * scale, y: y * scale };
     };
+    const occupiedBoxes = listOccupiedBoxes({ stations, landmarks, labels }, getScreenPoint);
     for (const landmark of landmarks) {
       if (labels.some(({ id }) => id === landmark.id)) continue;
-      const occupiedBoxes = listOccupiedBoxes({ stations, landmarks, labels }, getScreenPoint);
       const point = getScreenPoint(landmark);
       const { anchor, overlapArea } = findBestAnchor(point, landmark.name, occupiedBoxes);
-      if (overlapArea <= maxOverlapArea) labels.push({ ...landmark, anchor, minZoom: zoom });
+      if (overlapArea <= maxOverlapArea) {
+        labels.push({ ...landmark, anchor, minZoom: zoom });
+        occupiedBoxes.push(getLabelBox(point, landmark.name, anchor));
+      }
     }
   }
   return labels;
