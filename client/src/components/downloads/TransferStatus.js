@@ -23,7 +23,7 @@ const transferPropType = PropTypes.shape({
 function TransferProgress({ transfer }) {
   const { t, formatPercent, formatSize } = useTranslation();
   const { siteId, lang, state, bytesTotal } = transfer;
-  // Whole percent, so that most progress events cause no re-render.
+  // Rounded down, so that 100% shows only after the last byte.
   const fraction = useTransferProgressStore(({ bytesDoneByPack }) => {
     const bytesDone = bytesDoneByPack[getPackKey(siteId, lang)];
     return bytesDone > 0 ? Math.floor((100 * bytesDone) / bytesTotal) / 100 : 0;
