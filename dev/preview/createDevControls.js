@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
+import { isNarrationUnfinished } from '../../client/src/domain/playback';
 import { createServerControls } from './createServerControls';
-import { isNarrationUnfinished } from './isNarrationUnfinished';
 import { validateFontScale } from './parsePreviewOptions';
 import { createRouteWalker } from './walker/routeWalker';
 

@@ -14,3 +14,8 @@ export function isStationInPlayer(playbackState, station) {
 export function isPlaybackActive({ status }) {
   return status === 'loading' || status === 'playing';
 }
+
+/** Returns true while the player holds a narration that has yet to end. */
+export function isNarrationUnfinished({ status }) {
+  return isPlaybackActive({ status }) || status === 'paused';
+}

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { isNarrationUnfinished } from '../isNarrationUnfinished';
+import { isNarrationUnfinished } from '../../../client/src/domain/playback';
 import { ChoiceField } from './fields';
 import { usePreview } from './usePreview';
 

@@ -1,7 +1,7 @@
 import { computeDistanceM } from '@sacbe/pack-format';
 
+import { isNarrationUnfinished } from '../../../client/src/domain/playback';
 import { computeBearingDeg, computeDestination } from '../../../client/src/utils/bearing';
-import { isNarrationUnfinished } from '../isNarrationUnfinished';
 import { createWaypoints } from './createWaypoints';
 
 const FIX_INTERVAL_MS = 500;

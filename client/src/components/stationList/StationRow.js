@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
+import { isNarrationUnfinished } from '../../domain/playback';
 import { useServices } from '../../hooks/useServices';
 import { useStationStatus } from '../../hooks/useStationPlayback';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -27,7 +28,7 @@ export function StationRow({ tour, station }) {
   const isVisited = useIsStationVisited(tour, station);
   const { id: stationId, order, title, photos } = station;
   return (
-    <View style={[styles.row, (isActive || status === 'paused') && styles.currentRow]}>
+    <View style={[styles.row, isNarrationUnfinished({ status }) && styles.currentRow]}>
       <AppPressable
         accessibilityLanguage={tour.lang}
         style={styles.summary}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { isPlaybackActive } from '../../domain/playback';
+import { isNarrationUnfinished } from '../../domain/playback';
 import { usePlaybackStore, useTourStore } from '../../hooks/useStores';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useVisitedStations } from '../../hooks/useVisitedStations';
@@ -19,9 +19,7 @@ import { TourSummarySheet } from './TourSummarySheet';
 function useSummaryVisibility({ isComplete }) {
   const isFocused = useIsFocused();
   const finishCount = useTourStore((state) => state.finalStationFinishCount);
-  const hasUnfinishedNarration = usePlaybackStore(
-    (state) => isPlaybackActive(state) || state.status === 'paused',
-  );
+  const hasUnfinishedNarration = usePlaybackStore(isNarrationUnfinished);
   const stage = `${isComplete}/${finishCount}`;
   // A tour that starts with every station visited has not just ended.
   const [dismissedStage, setDismissedStage] = useState(stage);

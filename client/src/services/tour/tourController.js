@@ -1,3 +1,4 @@
+import { isNarrationUnfinished } from '../../domain/playback';
 import { getTour } from '../getTour';
 import { createAutoPlayController } from './autoPlayController';
 import { createLocationTracker } from './locationTracker';
@@ -33,9 +34,7 @@ export function createTourController({ adapters, stores, downloads, playback, vi
     if (stores.tour.getState().activeTour === null) return;
     stores.tour.setState(stores.tour.getInitialState());
     visitRecorder.clearUnfinishedTour();
-    if (['idle', 'ended', 'error'].includes(stores.playback.getState().status)) {
-      playback.stopPlayback();
-    }
+    if (!isNarrationUnfinished(stores.playback.getState())) playback.stopPlayback();
     await locationTracker.synchronizeTracking();
   }
 
